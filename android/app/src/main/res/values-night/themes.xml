@@ -1,0 +1,7 @@
+<resources>
+    <bool name="slowleaf_light_theme">false</bool>
+
+    <style name="Widget.Slowleaf.DatePicker" parent="android:Widget.Material.DatePicker">
+        <item name="android:headerBackground">@color/slowleaf_date_picker_header</item>
+    </style>
+</resources>
