@@ -1,0 +1,58 @@
+import moment from 'moment';
+import type { Day, Instant } from './records';
+import { countOf } from './words';
+
+export const FIRST_YEAR = 1900;
+export const FIRST_DAY: Day = `${FIRST_YEAR}-01-01`;
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+// UTC has every day and no daylight saving, so it serves as a calendar without a zone.
+const onCalendar = (day: Day): moment.Moment => moment.utc(day, DAY_FORMAT);
+
+/** The local day of an instant. Runs for every aging item at each sync, where moment is too slow. */
+export function dayOf(instant: Instant): Day {
+  const date = new Date(instant);
+  const two = (part: number): string => String(part).padStart(2, '0');
+  return `${date.getFullYear()}-${two(date.getMonth() + 1)}-${two(date.getDate())}`;
+}
+
+/** A day for a date picker. Noon, since some zones skip midnight when their clocks change. */
+export function localNoon(day: Day): Date {
+  return moment(`${day} 12`, `${DAY_FORMAT} HH`).toDate();
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+export function formatDay(day: Day, format: string = 'MMM D, YYYY'): string {
+  return onCalendar(day).format(format);
+}
+
+/** "Mar 8", with the year only when it is not this one. */
+export function formatNearDay(day: Day, today: Day): string {
+  return formatDay(day, yearOf(day) === yearOf(today) ? 'MMM D' : undefined);
+}
+
+/** "2 years 4 months" or "12 days". */
+export function timeBetween(from: Day, to: Day): string {
+  const [start, end] = [onCalendar(from), onCalendar(to)];
+  const months = end.diff(start, 'months');
+  if (months < 1) {
+    const days = end.diff(start, 'days');
+    return days < 1 ? 'Less than a day' : countOf(days, 'day');
+  }
+  const years = Math.floor(months / 12);
+  return [years > 0 && countOf(years, 'year'), months % 12 > 0 && countOf(months % 12, 'month')]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The cigar's age at a tasting, as far as its production year tells. */
+export function ageAt(tastedOn: Day, productionYear: number | null): string | null {
+  if (productionYear === null) return null;
+  const years = yearOf(tastedOn) - productionYear;
+  if (years < 0) return null;
+  return years === 0 ? 'in its first year' : `at ${countOf(years, 'year')}`;
+}

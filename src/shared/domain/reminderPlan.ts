@@ -1,0 +1,151 @@
+import { groupBy } from '../collections';
+import { dayOf, timeBetween } from './days';
+import { dueAt, waitingSince } from './due';
+import { compare } from './order';
+import type { ById, Instant, Item, ScheduledReminder, Settings } from './records';
+import { countOf } from './words';
+
+/** Android holds 50 pending notifications for an app, and iOS 64. */
+export const MOST_PENDING = 50;
+const MOST_APART_IN_A_DAY = 3;
+const MINUTE = 60_000;
+
+export interface PlannedNotification {
+  notificationId: string;
+  /** Null when several items share it. */
+  itemId: string | null;
+  fireAt: Instant;
+  title: string;
+  body: string;
+}
+
+export interface ReminderPlan {
+  /** What the phone should have pending, soonest first. */
+  notifications: PlannedNotification[];
+  /** A row for each item in those, and for each item that was already announced. */
+  rows: ById<ScheduledReminder>;
+}
+
+interface PlanInput {
+  items: ById<Item>;
+  settings: Settings;
+  reminders: ById<ScheduledReminder>;
+}
+
+/** One item's wish to be announced, before grouping and the cap. */
+interface Call {
+  item: Item;
+  dueAt: Instant;
+  at: Instant;
+  overdue: boolean;
+  announcedBy: string | null;
+}
+
+interface Batch {
+  notificationId: string;
+  fireAt: Instant;
+  calls: Call[];
+}
+
+function timing(
+  due: Instant,
+  row: ScheduledReminder | undefined,
+  announced: boolean,
+  now: Instant,
+): Pick<Call, 'at' | 'overdue'> | null {
+  const waiting = row && row.fireAt > now;
+  if (due >= now + MINUTE) return { at: due, overdue: false };
+  if (waiting && (row.overdue || row.dueAt === due))
+    return { at: row.fireAt, overdue: row.overdue };
+  return announced ? null : { at: now + MINUTE, overdue: true };
+}
+
+/** An id names one firing, so that opening an old notification cannot count as a new check. */
+function batches(calls: readonly Call[]): Batch[] {
+  const days = groupBy(calls, call => `${call.overdue ? 'overdue' : 'due'}-${dayOf(call.at)}`);
+  return [...days].flatMap(([day, sameDay]) => {
+    const shared = sameDay.length > MOST_APART_IN_A_DAY;
+    return (shared ? [sameDay] : sameDay.map(call => [call])).map(group => {
+      const fireAt = group.reduce((last, call) => Math.max(last, call.at), -Infinity);
+      return {
+        notificationId: `${shared ? day : group[0].item.id}@${fireAt}`,
+        fireAt,
+        calls: group,
+      };
+    });
+  });
+}
+
+function notificationFor({ notificationId, fireAt, calls }: Batch): PlannedNotification {
+  if (calls.length > 1) {
+    const title = `${countOf(calls.length, 'cigar')} are due for a check`;
+    return { notificationId, itemId: null, fireAt, title, body: 'Open to see which ones.' };
+  }
+  const [{ item }] = calls;
+  const body = item.purchaseDate
+    ? `Due for a check. ${timeBetween(item.purchaseDate, dayOf(fireAt))} in the humidor.`
+    : 'Due for a check.';
+  return { notificationId, itemId: item.id, fireAt, title: item.name, body };
+}
+
+/** Planning again from a plan's own rows gives the same plan. */
+export function planReminders(
+  { items, settings, reminders }: PlanInput,
+  now: Instant,
+  room: number = MOST_PENDING,
+): ReminderPlan {
+  const rows = new Map<string, ScheduledReminder>();
+  const calls: Call[] = [];
+
+  for (const item of items.values()) {
+    if (item.stage !== 'Aging') continue;
+    const stored = reminders.get(item.id);
+    const row = stored?.since === waitingSince(item) ? stored : undefined;
+    const announcedBy = row && row.fireAt <= now ? row.notificationId : (row?.announcedBy ?? null);
+    if (row && announcedBy) {
+      // Stands unless the item is scheduled again below.
+      rows.set(item.id, { ...row, notificationId: announcedBy, fireAt: Math.min(row.fireAt, now) });
+    }
+    const due = dueAt(item, settings);
+    if (due === null) continue;
+    const when = timing(due, row, announcedBy !== null, now);
+    if (when) calls.push({ item, dueAt: due, announcedBy, at: when.at, overdue: when.overdue });
+  }
+
+  const notifications = batches(calls)
+    .sort((a, b) => a.fireAt - b.fireAt || compare(a.notificationId, b.notificationId))
+    .slice(0, room)
+    .map(batch => {
+      const notification = notificationFor(batch);
+      const wording = `${notification.title}\n${notification.body}`;
+      for (const call of batch.calls) {
+        rows.set(call.item.id, {
+          itemId: call.item.id,
+          notificationId: batch.notificationId,
+          fireAt: batch.fireAt,
+          since: waitingSince(call.item),
+          dueAt: call.dueAt,
+          overdue: call.overdue,
+          wording,
+          announcedBy: call.announcedBy,
+        });
+      }
+      return notification;
+    });
+
+  return { notifications, rows };
+}
+
+/** The items that a notification told of and that have not been checked since. */
+export function itemsAnnouncedBy(
+  { items, reminders }: Omit<PlanInput, 'settings'>,
+  notificationId: string,
+): Item[] {
+  return [...items.values()].filter(item => {
+    const row = reminders.get(item.id);
+    return (
+      row?.since === waitingSince(item) &&
+      (row.notificationId === notificationId || row.announcedBy === notificationId)
+    );
+  });
+}
