@@ -1,0 +1,68 @@
+import { StorageError } from './repository';
+import type { Driver } from './sql';
+import type { WorkerAnswer, WorkerCalls, WorkerRequest } from './sqlite.worker';
+
+const LOCK_PATIENCE = 1500;
+
+/** Only one page can have the files open. The lock is held for as long as this one lives. */
+function claim(name: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const hold = (): Promise<never> => new Promise(() => resolve());
+    navigator.locks
+      .request(name, { signal: AbortSignal.timeout(LOCK_PATIENCE) }, hold)
+      .catch((error: Error) =>
+        reject(error.name === 'TimeoutError' ? new StorageError('inUse', error.message) : error),
+      );
+  });
+}
+
+/** SQLite in a worker, on the browser's private file system. Each `folder` is a journal apart. */
+export function createDriver(folder: string = 'slowleaf'): Driver {
+  const waiting = new Map<number, (answer: WorkerAnswer) => void>();
+  let lastId = 0;
+  let claimed = false;
+
+  function startWorker(): Worker {
+    const started = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
+    started.onmessage = ({ data }: MessageEvent<WorkerAnswer>) => waiting.get(data.id)?.(data);
+    started.onerror = () => {
+      started.terminate();
+      worker = undefined;
+      waiting.forEach((answer, id) => answer({ id, error: 'The database worker stopped' }));
+    };
+    return started;
+  }
+
+  // Started at once, so that SQLite compiles while the first screen is being built.
+  let worker: Worker | undefined = startWorker();
+
+  async function ask<Name extends keyof WorkerCalls>(
+    call: Name,
+    ...args: Parameters<WorkerCalls[Name]>
+  ): Promise<Awaited<ReturnType<WorkerCalls[Name]>>> {
+    if (!claimed) {
+      await claim(folder);
+      claimed = true;
+      // Asks the browser not to clear the journal when the disk runs low. It is free to decline.
+      navigator.storage.persist().catch(() => undefined);
+    }
+    const request: WorkerRequest = { id: ++lastId, folder, call, args };
+    const answer = await new Promise<WorkerAnswer>(resolve => {
+      waiting.set(request.id, resolve);
+      worker ??= startWorker();
+      worker.postMessage(request);
+    });
+    waiting.delete(request.id);
+    if ('error' in answer) throw new Error(answer.error);
+    return answer.result as Awaited<ReturnType<WorkerCalls[Name]>>;
+  }
+
+  return {
+    list: () => ask('list'),
+    async open(file) {
+      await ask('open', file);
+      return { run: statement => ask('run', file, statement), close: () => ask('close', file) };
+    },
+    remove: file => ask('remove', file),
+  };
+}

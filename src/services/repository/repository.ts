@@ -1,0 +1,45 @@
+import type { Change } from '../../shared/domain/changes';
+import type {
+  Draft,
+  Item,
+  Journal,
+  ScheduledReminder,
+  Settings,
+} from '../../shared/domain/records';
+import type { OnProgress } from '../../shared/tasks';
+
+/** What the first screen needs. */
+export interface Shelf {
+  items: Item[];
+  settings: Settings;
+  reminders: ScheduledReminder[];
+  drafts: Draft[];
+}
+
+export interface Repository {
+  /** Opens and upgrades the storage. It may be called again after a failure. */
+  open(): Promise<Shelf>;
+  /** Reads in pages, so that writes and touches get through meanwhile. */
+  readHistory(): Promise<Omit<Journal, 'items'>>;
+  /** Reads all records as of one moment. */
+  readJournal(): Promise<Journal>;
+  /** Looks for damage in the parts that no read has touched. */
+  verify(): Promise<void>;
+  /** Stores all of the changes, or throws and stores none. */
+  commit(changes: readonly Change[], onProgress?: OnProgress): Promise<void>;
+  /** Starts new storage that holds this journal. The damaged file is kept, untouched. */
+  recover(journal: Journal, onProgress?: OnProgress): Promise<void>;
+  /** Wipes what deleted records left behind, and any damaged file that was kept. */
+  scrub(): Promise<void>;
+}
+
+export type StorageFault = 'unavailable' | 'damaged' | 'newer' | 'inUse';
+
+export class StorageError extends Error {
+  constructor(
+    readonly fault: StorageFault,
+    message: string,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,69 @@
+import loadSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import type { Row, Statement } from './sql';
+
+export interface WorkerCalls {
+  list(): string[];
+  open(file: string): Promise<void>;
+  run(file: string, statement: Statement): Row[];
+  close(file: string): void;
+  remove(file: string): void;
+}
+
+export interface WorkerRequest {
+  id: number;
+  folder: string;
+  call: keyof WorkerCalls;
+  args: unknown[];
+}
+
+export type WorkerAnswer = { id: number; result: unknown } | { id: number; error: string };
+
+/** Room in the pool for a database, its rollback journal and SQLite's temporary files. */
+const SPARE_FILES = 4;
+
+const sqlite = loadSqlite();
+const databases = new Map<string, Database>();
+
+async function openPool(folder: string): Promise<SAHPoolUtil> {
+  const options = {
+    name: folder,
+    forceReinitIfPreviouslyFailed: true,
+    // Without this the library deletes every file in the pool when one of them will not open.
+    preserveOnInitFailure: true,
+  };
+  return (await sqlite).installOpfsSAHPoolVfs(options);
+}
+
+function callsOn(pool: SAHPoolUtil): WorkerCalls {
+  return {
+    list: () => pool.getFileNames().map(path => path.slice(1)),
+    async open(file) {
+      await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
+      databases.set(file, new pool.OpfsSAHPoolDb(`/${file}`));
+    },
+    run(file, { sql, params }) {
+      const db = databases.get(file);
+      if (!db) throw new Error(`${file} is not open`);
+      return db.selectObjects(sql, params?.length ? params : undefined) as Row[];
+    },
+    close(file) {
+      databases.get(file)?.close();
+      databases.delete(file);
+    },
+    remove(file) {
+      pool.unlink(`/${file}-journal`);
+      pool.unlink(`/${file}`);
+    },
+  };
+}
+
+async function answer({ id, folder, call, args }: WorkerRequest): Promise<WorkerAnswer> {
+  try {
+    const calls = callsOn(await openPool(folder));
+    return { id, result: await Reflect.apply(calls[call], calls, args) };
+  } catch (error) {
+    return { id, error: String(error) };
+  }
+}
+
+onmessage = async ({ data }: MessageEvent<WorkerRequest>) => postMessage(await answer(data));
