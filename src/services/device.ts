@@ -1,0 +1,17 @@
+import { createBackupFiles } from './backup/files';
+import { createFlagStorage } from './flags';
+import type { LaunchSettings } from './humidor/launchSettings';
+import { createNotifier } from './notifications/notifier';
+import { createDriver } from './repository/driver';
+import { createSqliteRepository } from './repository/sqliteRepository';
+
+/** What the shipped app runs on. In a browser, each `.web.ts` sibling takes its twin's place. */
+export function deviceSettings(): LaunchSettings {
+  return {
+    repository: createSqliteRepository(createDriver()),
+    notifier: createNotifier(),
+    flagStorage: createFlagStorage(),
+    files: createBackupFiles(),
+    clock: () => Date.now(),
+  };
+}

@@ -1,0 +1,89 @@
+import notifee, {
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+import { PALETTES } from '../../shared/theme/colors';
+import type { Notifier, Permission } from './notifications';
+import { createOpenings } from './openings';
+
+const CHANNEL = { id: 'aging-reminders', name: 'Aging reminders' };
+
+/** Android reads a notification's title and body as HTML; iOS shows them as they are. */
+function asTyped(text: string): string {
+  if (Platform.OS !== 'android') return text;
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+}
+
+async function permissionIn(settings: NotificationSettings): Promise<Permission> {
+  const allowed = settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  return allowed && !(await notifee.isChannelBlocked(CHANNEL.id)) ? 'granted' : 'denied';
+}
+
+/** Registers Notifee's event handlers, so call it once, as the entry file loads. */
+export function createNotifier(): Notifier {
+  const openings = createOpenings();
+
+  function report(notification: Notification | undefined): void {
+    if (!notification?.id) return;
+    const itemId = notification.data?.itemId;
+    openings.report({
+      notificationId: notification.id,
+      itemId: typeof itemId === 'string' ? itemId : null,
+    });
+  }
+
+  async function onEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) report(detail.notification);
+  }
+
+  notifee.onForegroundEvent(onEvent);
+  notifee.onBackgroundEvent(onEvent);
+
+  return {
+    requestPermission: async () => permissionIn(await notifee.requestPermission()),
+    currentPermission: async () => permissionIn(await notifee.getNotificationSettings()),
+
+    async schedule(itemId, fireAt, { notificationId, title, body }) {
+      await notifee.createChannel(CHANNEL);
+      return notifee.createTriggerNotification(
+        {
+          id: notificationId,
+          title: asTyped(title),
+          body: asTyped(body),
+          data: itemId === null ? {} : { itemId },
+          android: {
+            channelId: CHANNEL.id,
+            smallIcon: 'ic_notification',
+            color: PALETTES.light.primary,
+            pressAction: { id: 'default' },
+          },
+        },
+        // With no alarmManager, Android uses WorkManager, which needs no exact-alarm permission.
+        { type: TriggerType.TIMESTAMP, timestamp: fireAt },
+      );
+    },
+
+    cancel: notificationId => notifee.cancelTriggerNotification(notificationId),
+    cancelAll: () => notifee.cancelAllNotifications(),
+    pendingIds: () => notifee.getTriggerNotificationIds(),
+
+    onOpen(listener) {
+      // iOS reports a cold start as a press. Android may report it in both ways.
+      if (Platform.OS === 'android') {
+        notifee.getInitialNotification().then(
+          initial => report(initial?.notification),
+          () => undefined,
+        );
+      }
+      return openings.listen(listener);
+    },
+
+    openSettings: () =>
+      Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
+  };
+}

@@ -1,0 +1,59 @@
+import type { Notifier, Permission } from './notifications';
+import { createOpenings } from './openings';
+
+// setTimeout overflows at 24.8 days and stands still while the computer sleeps.
+const LONGEST_WAIT = 60 * 60 * 1000;
+
+function permission(): Permission {
+  return 'Notification' in window && Notification.permission === 'granted' ? 'granted' : 'denied';
+}
+
+/** Browser notifications, which fire only while the page is open. */
+export function createNotifier(): Notifier {
+  const openings = createOpenings();
+  const timers = new Map<string, number>();
+  const showing: Notification[] = [];
+
+  function cancel(notificationId: string): void {
+    window.clearTimeout(timers.get(notificationId));
+    timers.delete(notificationId);
+  }
+
+  return {
+    async requestPermission() {
+      if ('Notification' in window) await Notification.requestPermission();
+      return permission();
+    },
+    currentPermission: async () => permission(),
+
+    async schedule(itemId, fireAt, { notificationId, title, body }) {
+      function showWhenDue(): void {
+        const wait = Math.min(fireAt - Date.now(), LONGEST_WAIT);
+        if (wait > 0) {
+          timers.set(notificationId, window.setTimeout(showWhenDue, wait));
+          return;
+        }
+        timers.delete(notificationId);
+        const notification = new Notification(title, { body, tag: notificationId });
+        notification.onclick = () => {
+          window.focus();
+          notification.close();
+          openings.report({ notificationId, itemId });
+        };
+        showing.push(notification);
+      }
+      cancel(notificationId);
+      showWhenDue();
+      return notificationId;
+    },
+
+    cancel: async notificationId => cancel(notificationId),
+    async cancelAll() {
+      [...timers.keys()].forEach(cancel);
+      showing.splice(0).forEach(notification => notification.close());
+    },
+    pendingIds: async () => [...timers.keys()],
+    onOpen: openings.listen,
+    openSettings: () => Promise.reject(new Error("A page cannot open the browser's settings")),
+  };
+}
