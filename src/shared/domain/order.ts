@@ -10,14 +10,18 @@ export function compare<T extends string | number>(a: T, b: T): number {
   return a < b ? -1 : 1;
 }
 
+const WORD_BREAK = /[-–—.,:/_]/g;
+
 // Each number is led by its length, which puts No. 2 before No. 10. A key made once per item
 // spares a collator call for each comparison, and sorts alike on every phone.
 const nameKey = oncePer((item: Item) =>
   withoutPunctuation(
-    fold(item.name).replace(
-      /0*(\d+)/g,
-      (_, digits: string) => ` ${String(digits.length).padStart(2, '0')}${digits}`,
-    ),
+    fold(item.name)
+      .replace(WORD_BREAK, ' ')
+      .replace(
+        /0*(\d+)/g,
+        (_, digits: string) => ` ${String(digits.length).padStart(2, '0')}${digits}`,
+      ),
   ),
 );
 

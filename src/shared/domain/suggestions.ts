@@ -65,10 +65,14 @@ export function valuesToSuggest(items: Iterable<Item>, field: SuggestedField): K
   return knownValues(items, field, field === 'country' ? CIGAR_COUNTRIES : []);
 }
 
+/** Values with a word that begins as typed lead, or one letter would bring the same few each time. */
 export function suggest(known: readonly KnownValue[], typed: string): string[] {
   const matches = matcher(typed);
+  const [start] = searchable([typed]).words.split(' ');
+  const leads = ({ text }: KnownValue): number => Number(` ${text.words}`.includes(` ${start}`));
   return known
     .filter(({ value, text }) => value !== typed.trim() && matches(text))
+    .sort((a, b) => leads(b) - leads(a))
     .slice(0, MOST_SUGGESTIONS)
     .map(({ value }) => value);
 }
