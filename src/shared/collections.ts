@@ -15,12 +15,13 @@ export function chunks<T>(values: readonly T[], size: number): T[][] {
   );
 }
 
-/** The fields of `after` whose plain values or lists differ from `before`. */
+/** The fields given in `after` whose plain values or lists differ from `before`. */
 export function changedFields<T extends object>(before: T, after: Partial<T>): Partial<T> {
   const changed: Partial<T> = {};
   for (const key of Object.keys(after) as (keyof T)[]) {
     const [was, now] = [before[key], after[key]];
-    if (was !== now && JSON.stringify(was) !== JSON.stringify(now)) changed[key] = now;
+    if (now === undefined || now === was) continue;
+    if (JSON.stringify(was) !== JSON.stringify(now)) changed[key] = now;
   }
   return changed;
 }

@@ -29,7 +29,7 @@ function numberLike(pattern: RegExp): (value: string) => number | null {
 const typedWhole = typed.transform(numberLike(/^\d+$/));
 
 const typedPercent = typed
-  .overwrite(value => value.replace(/[,٫]/, '.'))
+  .overwrite(value => value.replace(/[,٫]/, '.').replace('٪', '%'))
   .refine(value => !/^\d*\.\d{2,}\s*%?$/.test(value), ONE_DECIMAL)
   .transform(numberLike(/^(\d+(\.\d?)?|\.\d)\s*%?$/));
 
