@@ -4,7 +4,6 @@ module.exports = {
   ignorePatterns: ['dist/', 'coverage/', 'test-results/', 'android/', 'ios/', 'vendor/', '!.*.js'],
   reportUnusedDisableDirectives: true,
   rules: {
-    'react-native/no-unused-styles': 'error',
     'react-native/no-color-literals': 'error',
   },
   overrides: [

@@ -1,6 +1,6 @@
 import { createContext, useContext, useRef } from 'react';
 import { useStore } from 'zustand';
-import type { Item, Reading, Tasting } from '../../shared/domain/records';
+import type { Day, Item, Reading, Tasting } from '../../shared/domain/records';
 import { useInView } from '../../shared/ui/inView';
 import type { Humidor } from './humidor';
 import { entriesOf, type HumidorState } from './state';
@@ -33,6 +33,15 @@ export function useItem(id: string): Item | undefined {
   const last = useRef<Item>(undefined);
   last.current = useSelect(state => state.items.get(id)) ?? last.current;
   return last.current;
+}
+
+export function useIsGone(itemId: string): boolean {
+  return useSelect(state => !state.items.has(itemId));
+}
+
+/** Draws again when the day turns. */
+export function useToday(): Day {
+  return useSelect(useHumidor().today);
 }
 
 export function useTastings(itemId: string): readonly Tasting[] {

@@ -10,7 +10,7 @@ import type { LaunchSettings } from './launchSettings';
 import { createLoader } from './loader';
 import { reminderCommands, type ReminderCommands } from './reminderCommands';
 import { createReminderSync } from './reminderSync';
-import { initialState, type HumidorStore } from './state';
+import { initialState, type HumidorState, type HumidorStore } from './state';
 import { tastingCommands, type TastingCommands } from './tastingCommands';
 import { createWriter } from './writer';
 
@@ -19,6 +19,8 @@ export interface Humidor extends ItemCommands, TastingCommands, ReminderCommands
   store: HumidorStore;
   /** Opens the journal, or tries again. Resolves when all of it is loaded and checked. */
   load(): Promise<void>;
+  /** The state, once readings and tastings are in it. */
+  wholeState(): Promise<HumidorState>;
   today(): Day;
   /** Brings the time that screens draw by up to date. */
   tick(): void;
@@ -51,6 +53,7 @@ export function createHumidor(launch: LaunchSettings): Humidor {
     ...journalCommands(store, writer, loader, reminders, launch),
     store,
     load: loader.load,
+    wholeState: () => loader.history().then(store.getState),
     today: () => dayOf(clock()),
     tick,
     syncReminders: reminders.sync,

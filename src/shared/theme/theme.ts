@@ -1,0 +1,52 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { oncePer } from '../collections';
+import { PALETTES, type Palette } from './colors';
+import { SYSTEM_SCALES_TEXT } from './textScale';
+import { typeScale, type TextVariant } from './type';
+
+/** The margin at the screen's edge. All spacing is in steps of 4. */
+export const EDGE = 16;
+/** The least height and width of anything that can be tapped. */
+export const TOUCH = 44;
+export const RADIUS = { card: 16, field: 10, pill: 100 };
+/** On a wider window the app stays a column of this width. */
+export const COLUMN = 480;
+
+export interface Theme {
+  dark: boolean;
+  colors: Palette;
+  type: Record<TextVariant, TextStyle>;
+  textScale: number;
+  /** The column's width. */
+  width: number;
+  /** Text is so large for the screen that things side by side must stack. */
+  crowded: boolean;
+}
+
+export function createTheme(dark: boolean, textScale: number, width: number): Theme {
+  return {
+    dark,
+    colors: PALETTES[dark ? 'dark' : 'light'],
+    type: typeScale(SYSTEM_SCALES_TEXT ? 1 : textScale),
+    textScale,
+    width,
+    crowded: width / textScale < 310,
+  };
+}
+
+export const ThemeContext = createContext(createTheme(false, 1, COLUMN));
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** A hook for styles that depend on the theme. They are built once for each theme. */
+export function makeStyles<T extends StyleSheet.NamedStyles<T>>(
+  define: (theme: Theme) => T & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => T {
+  const stylesFor = oncePer((theme: Theme) => StyleSheet.create(define(theme)));
+  return function useStyles() {
+    return stylesFor(useTheme());
+  };
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Button as PaperButton } from 'react-native-paper';
+import { makeStyles, RADIUS, useTheme } from '../theme/theme';
+import type { IconName } from './Icon';
+
+const MODES = { main: 'contained', danger: 'contained', other: 'outlined', quiet: 'text' } as const;
+export type ButtonKind = keyof typeof MODES;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: ButtonKind;
+  icon?: IconName;
+}
+
+export function Button({ label, onPress, kind = 'main', icon }: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <PaperButton
+      mode={MODES[kind]}
+      icon={icon}
+      onPress={() => onPress()}
+      accessibilityLabel={label}
+      buttonColor={kind === 'danger' ? colors.error : undefined}
+      // The label has one line, and past this it would be cut.
+      maxFontSizeMultiplier={2}
+      style={styles.button}
+      contentStyle={styles.content}
+      labelStyle={[styles.label, !icon && styles.alone]}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const useStyles = makeStyles(({ type, crowded }) => ({
+  button: { borderRadius: RADIUS.pill },
+  content: { minHeight: 48 },
+  label: type.strong,
+  alone: { marginHorizontal: crowded ? 12 : 24 },
+}));

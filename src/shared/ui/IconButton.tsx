@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { makeStyles, TOUCH, useTheme } from '../theme/theme';
+import { Icon, type IconName } from './Icon';
+import { Touch } from './Touch';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  look?: 'plain' | 'ringed' | 'faint';
+}
+
+export function IconButton({ label, icon, onPress, look = 'plain' }: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const faint = look === 'faint';
+  return (
+    <Touch
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, look === 'ringed' && styles.ring]}
+    >
+      <Icon name={icon} size={faint ? 18 : 24} color={faint ? colors.muted : colors.text} />
+    </Touch>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  button: {
+    width: TOUCH,
+    height: TOUCH,
+    borderRadius: TOUCH / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: { borderWidth: 1, borderColor: colors.divider },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EDGE, makeStyles } from '../theme/theme';
+import { ScreenToast } from './feedback/Toast';
+
+interface Props {
+  children: ReactNode;
+  /** Stays at the bottom, in reach of a thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** The tab bar already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+}
+
+/** Keeps a screen clear of the status bar, the home bar and the keyboard. */
+export function Screen({ children, footer, aboveTabs }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const homeBar = aboveTabs ? 0 : bottom;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so that room is not needed twice.
+      keyboardVerticalOffset={-homeBar}
+      style={[styles.screen, { paddingTop: top }]}
+    >
+      <View style={styles.body}>{children}</View>
+      <ScreenToast />
+      <View style={[!!footer && styles.dock, { paddingBottom: homeBar }]}>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  dock: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  footer: { paddingHorizontal: EDGE, paddingTop: 8, paddingBottom: 12, gap: 4 },
+}));

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { makeStyles, RADIUS } from '../../theme/theme';
+import { Text } from '../Text';
+
+const INSET = 12;
+
+/** The padding that keeps a field's value clear of its frame and label. */
+export function valueBox(textScale: number): ViewStyle {
+  return {
+    minHeight: 16 + 36 * textScale,
+    paddingHorizontal: INSET,
+    paddingTop: 7 + 16 * textScale,
+    paddingBottom: 7,
+  };
+}
+
+/** What is said under a field. */
+export interface Remark {
+  text: string;
+  ink?: 'muted' | 'warning' | 'error';
+}
+
+export function errorRemark(message: string | undefined): Remark | undefined {
+  return message ? { text: message, ink: 'error' } : undefined;
+}
+
+export function RemarkLine({ text, ink = 'muted', id }: Remark & { id?: string }): ReactElement {
+  return (
+    <Text id={id} variant="small" ink={ink} role={ink === 'muted' ? undefined : 'alert'}>
+      {text}
+    </Text>
+  );
+}
+
+interface Props {
+  label: string;
+  empty: boolean;
+  focused?: boolean;
+  remark?: Remark;
+  remarkId?: string;
+  /** The control. It fills the frame, and carries the label as its own name. */
+  children: ReactNode;
+}
+
+export function FieldFrame({
+  label,
+  empty,
+  focused,
+  remark,
+  remarkId,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const raised = focused || !empty;
+  return (
+    <View style={styles.field}>
+      <View style={styles.box}>
+        {children}
+        <View
+          style={[
+            styles.outline,
+            focused && styles.focused,
+            remark?.ink === 'error' && styles.wrong,
+          ]}
+        />
+        <View aria-hidden style={[styles.label, !raised && styles.resting]}>
+          <Text variant={raised ? 'small' : 'body'} ink="muted" numberOfLines={1}>
+            {label}
+          </Text>
+        </View>
+      </View>
+      {remark && <RemarkLine {...remark} id={remarkId} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, crowded, textScale }) => ({
+  field: { flex: crowded ? undefined : 1, gap: 4 },
+  box: { borderRadius: RADIUS.field, backgroundColor: colors.surface },
+  outline: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  focused: { borderWidth: 2, borderColor: colors.primary },
+  wrong: { borderWidth: 2, borderColor: colors.error },
+  // On its own ground, so that scrolled text passes behind it.
+  label: {
+    position: 'absolute',
+    top: 2,
+    left: INSET,
+    right: INSET,
+    paddingTop: 5,
+    pointerEvents: 'none',
+    backgroundColor: colors.surface,
+  },
+  resting: { paddingTop: 6 + 7.5 * textScale },
+}));

@@ -1,0 +1,76 @@
+import { useEffect, useId, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import type { TextInput, TextInputProps } from 'react-native';
+import { makeStyles } from '../../theme/theme';
+import { errorRemark, FieldFrame, valueBox, type Remark } from './FieldFrame';
+import { useReveal } from './FormScroll';
+import { TextBox } from './TextBox';
+import type { FormControl } from './useCheckedForm';
+
+interface Props<Input extends FieldValues> extends Omit<TextInputProps, 'onFocus'> {
+  control: FormControl<Input>;
+  name: FieldPathByValue<Input, string>;
+  label: string;
+  /** What to say under the field while it has no error. */
+  hint?: (value: string) => Remark | undefined;
+  onFocus?: () => void;
+}
+
+export function TextField<Input extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  onFocus,
+  style,
+  ...props
+}: Props<Input>): ReactElement {
+  const styles = useStyles();
+  const { field, fieldState } = useController({ control, name });
+  const input = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
+  const reveal = useReveal();
+  const remarkId = useId();
+  const remark = errorRemark(fieldState.error?.message) ?? hint?.(field.value);
+
+  useEffect(() => {
+    if (focused) reveal();
+  }, [focused, reveal]);
+
+  // The field may have the focus already, and be scrolled out of sight.
+  useImperativeHandle(field.ref, () => ({
+    focus() {
+      input.current?.focus();
+      reveal();
+    },
+  }));
+
+  return (
+    <FieldFrame
+      label={label}
+      empty={field.value === ''}
+      focused={focused}
+      remark={remark}
+      remarkId={remarkId}
+    >
+      <TextBox
+        {...props}
+        ref={input}
+        aria-label={label}
+        aria-invalid={fieldState.invalid}
+        aria-describedby={remark && remarkId}
+        accessibilityHint={remark?.text}
+        value={field.value}
+        onChangeText={field.onChange}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, style]}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles(({ textScale }) => ({ input: valueBox(textScale) }));

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+
+/** Has the browser ask before a reload or its own Back button drops the changes. */
+export function useUnloadGuard(changed: boolean): void {
+  useEffect(() => {
+    if (!changed) return undefined;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [changed]);
+}

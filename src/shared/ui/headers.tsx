@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStack } from '../navigation';
+import { EDGE } from '../theme/theme';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface TitleProps {
+  title?: string;
+  subtitle?: string;
+}
+
+/** The large title at the top of a tab. */
+export function TabTitle({ title, subtitle }: TitleProps): ReactElement {
+  return (
+    <View style={styles.tabTitle}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="detail" ink="muted" aria-live="polite">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface BarProps extends TitleProps {
+  exit?: 'Back' | 'Cancel';
+  /** Actions at the far end. */
+  children?: ReactNode;
+}
+
+/** The bar at the top of a screen that covers the tabs. */
+export function TopBar({ exit = 'Back', title, subtitle, children }: BarProps): ReactElement {
+  const navigation = useStack();
+  return (
+    <Row gap={4} style={styles.bar}>
+      <IconButton
+        label={exit}
+        icon={exit === 'Back' ? 'arrow-left' : 'close'}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.barTitle}>
+        {title !== undefined && (
+          <Text variant="name" role="heading">
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="detail" ink="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabTitle: { paddingHorizontal: EDGE, paddingTop: 16, paddingBottom: 8 },
+  bar: { minHeight: 56, paddingHorizontal: 4, paddingTop: 8, paddingBottom: 4 },
+  barTitle: { flex: 1 },
+});
