@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Rect } from 'react-native-svg';
+import type { TagAcrossYears, YearSummary } from '../../shared/domain/yearComparison';
+import { makeStyles, useTheme } from '../../shared/theme/theme';
+import { Card } from '../../shared/ui/Card';
+import { Text } from '../../shared/ui/Text';
+
+/** The part of each line's height that its bar fills. */
+const THICKNESS = 0.56;
+
+export function useYearColor(): (index: number) => string {
+  const { series } = useTheme().colors;
+  return index => series[index % series.length];
+}
+
+interface Props extends TagAcrossYears {
+  years: readonly YearSummary[];
+}
+
+/**
+ * One group of the chart: a tag's bar for each year. The labels are real text and the bars are
+ * placed in percent of their height, so the chart grows with the reader's text size.
+ */
+export function TagBars({ tag, percents, years }: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const colorOf = useYearColor();
+  const values = years.map(({ year }, index) => `${percents[index]}% in ${year}`);
+  const line = 100 / years.length;
+
+  return (
+    <Card>
+      <View accessible role="img" aria-label={`${tag}: ${values.join(', ')}`}>
+        <Text variant="strong">{tag}</Text>
+        <View style={styles.chart}>
+          <View>
+            {years.map(({ year }) => (
+              <Text key={year} variant="detail" ink="muted" style={styles.label}>
+                {year}
+              </Text>
+            ))}
+          </View>
+          <View style={styles.bars}>
+            <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+              {years.map(({ year }, index) => {
+                const y = `${line * (index + (1 - THICKNESS) / 2)}%`;
+                const bar = { y, height: `${line * THICKNESS}%`, rx: 3 };
+                return (
+                  <G key={year}>
+                    <Rect {...bar} width="100%" fill={colors.background} />
+                    <Rect {...bar} width={`${percents[index]}%`} fill={colorOf(index)} />
+                  </G>
+                );
+              })}
+            </Svg>
+          </View>
+          <View style={styles.percents}>
+            {years.map(({ year }, index) => (
+              <Text key={year} variant="detailStrong" style={styles.label}>
+                {percents[index]}%
+              </Text>
+            ))}
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ textScale }) => ({
+  chart: { flexDirection: 'row', gap: 8, marginTop: 4 },
+  label: { paddingVertical: 2, fontVariant: ['tabular-nums'] },
+  bars: { flex: 1 },
+  percents: { minWidth: 40 * textScale, alignItems: 'flex-end' },
+}));

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { formatHumidity, humidityWarning } from '../../shared/domain/humidity';
+import { useTheme } from '../../shared/theme/theme';
+import { Badge } from '../../shared/ui/Badge';
+import { Icon } from '../../shared/ui/Icon';
+import { Row } from '../../shared/ui/Row';
+import { Text } from '../../shared/ui/Text';
+
+/** A reading, as a warning badge when it is outside the usual range. */
+export function Humidity({ pct }: { pct: number }): ReactElement {
+  const { colors, textScale } = useTheme();
+  const label = formatHumidity(pct);
+  if (humidityWarning(pct)) return <Badge label={label} tone="warning" icon="alert-outline" />;
+  return (
+    <Row gap={2}>
+      <Icon name="water-outline" size={16 * textScale} color={colors.muted} />
+      <Text variant="detailStrong">{label}</Text>
+    </Row>
+  );
+}

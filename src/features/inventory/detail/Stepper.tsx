@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useHumidor } from '../../../services/humidor/context';
+import type { Item } from '../../../shared/domain/records';
+import { useFeedback } from '../../../shared/ui/feedback/feedback';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { Row } from '../../../shared/ui/Row';
+import { Text } from '../../../shared/ui/Text';
+import { useStageQuestions } from '../stageQuestions';
+
+export function Stepper({ item }: { item: Item }): ReactElement {
+  const humidor = useHumidor();
+  const { attempt, haptic } = useFeedback();
+  const { offer } = useStageQuestions();
+
+  async function step(by: number): Promise<void> {
+    haptic();
+    const stepped = await attempt(humidor.stepQuantity(item.id, by));
+    if (stepped) await offer(item, stepped.result);
+  }
+
+  return (
+    <Row gap={0}>
+      <IconButton label="Decrease quantity" icon="minus" look="ringed" onPress={() => step(-1)} />
+      <Text
+        variant="name"
+        role="status"
+        aria-label={`${item.quantity} on hand`}
+        aria-live="polite"
+        style={styles.count}
+      >
+        {item.quantity}
+      </Text>
+      <IconButton label="Increase quantity" icon="plus" look="ringed" onPress={() => step(1)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { minWidth: 48, paddingHorizontal: 4, textAlign: 'center' },
+});

@@ -1,0 +1,45 @@
+import { memo, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import type { ItemInput } from '../../../shared/domain/forms';
+import { STAGES } from '../../../shared/domain/records';
+import { FormSection } from '../../../shared/ui/form/FormSection';
+import { StrengthPicker } from '../../../shared/ui/form/StrengthPicker';
+import { TagPicker } from '../../../shared/ui/form/TagPicker';
+import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
+import { Segmented } from '../../../shared/ui/Segmented';
+
+/** The part of the item form that takes taps instead of typing. */
+export const ChosenFields = memo(
+  ({ control }: { control: FormControl<ItemInput> }): ReactElement => (
+    <>
+      <FormSection title="Stage">
+        <Controller
+          control={control}
+          name="stage"
+          render={({ field }) => (
+            <Segmented
+              label="Stage"
+              options={STAGES}
+              value={field.value}
+              onChoose={field.onChange}
+            />
+          )}
+        />
+      </FormSection>
+      <FormSection title="Strength">
+        <Controller
+          control={control}
+          name="strength"
+          render={({ field }) => <StrengthPicker {...field} />}
+        />
+      </FormSection>
+      <FormSection title="Flavor tags">
+        <Controller
+          control={control}
+          name="flavorTags"
+          render={({ field }) => <TagPicker {...field} />}
+        />
+      </FormSection>
+    </>
+  ),
+);

@@ -1,0 +1,46 @@
+import { memo, type ReactElement } from 'react';
+import { useHumidor, useSelect } from '../../../services/humidor/context';
+import { SORTS, type Sort } from '../../../shared/domain/order';
+import { useTheme } from '../../../shared/theme/theme';
+import { useFeedback } from '../../../shared/ui/feedback/feedback';
+import { IconButton } from '../../../shared/ui/IconButton';
+import { TextButton } from '../../../shared/ui/TextButton';
+
+const WORDS: Record<Sort, { short: string; full: string; order: string }> = {
+  name: { short: 'Name', full: 'Name', order: 'A to Z' },
+  purchaseDate: { short: 'Purchased', full: 'Purchase date', order: 'newest first' },
+  productionYear: { short: 'Year', full: 'Production year', order: 'oldest first' },
+};
+
+export const SortButton = memo((): ReactElement => {
+  const humidor = useHumidor();
+  const { ask } = useFeedback();
+  const { crowded } = useTheme();
+  const current = useSelect(state => state.flags.sort);
+  const { short, full, order } = WORDS[current];
+  const message = `Sorted by ${full.toLowerCase()}, ${order}.`;
+
+  async function choose(): Promise<void> {
+    const sort = await ask({
+      title: 'Sort',
+      message,
+      choices: SORTS.map(value => ({
+        label: WORDS[value].full,
+        value,
+        ...(value === current ? { icon: 'check' } : { kind: 'other' }),
+      })),
+    });
+    if (sort) humidor.remember({ sort });
+  }
+
+  if (crowded) return <IconButton label="Sort" icon="swap-vertical" onPress={choose} />;
+  return (
+    <TextButton
+      label={short}
+      aria-label="Sort"
+      accessibilityHint={message}
+      icon="swap-vertical"
+      onPress={choose}
+    />
+  );
+});

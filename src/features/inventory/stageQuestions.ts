@@ -1,0 +1,41 @@
+import { useHumidor } from '../../services/humidor/context';
+import type { Item, Stage } from '../../shared/domain/records';
+import { movesBackward } from '../../shared/domain/stages';
+import { useFeedback, type Choice } from '../../shared/ui/feedback/feedback';
+
+interface StageQuestions {
+  /** Asks first if the move is backward. */
+  mayMove(item: Item, to: Stage): Promise<boolean>;
+  /** Offers the stages in one question, and moves the item to the one that is chosen. */
+  offer(item: Pick<Item, 'id' | 'name'>, stages: readonly Stage[]): Promise<void>;
+}
+
+export function useStageQuestions(): StageQuestions {
+  const humidor = useHumidor();
+  const { ask, confirm, attempt } = useFeedback();
+  return {
+    mayMove: async (item, to) =>
+      !movesBackward(item.stage, to) ||
+      confirm({
+        title: `Move back to ${to}?`,
+        message: `${item.name} is ${item.stage} now.`,
+        yes: `Mark ${to}`,
+        no: `Keep ${item.stage}`,
+        kind: 'main',
+      }),
+
+    async offer({ id, name }, stages) {
+      if (stages.length === 0) return;
+      const choices = stages.map((value, index): Choice<Stage> => ({
+        label: `Mark ${value}`,
+        value,
+        kind: index === 0 ? 'main' : 'other',
+      }));
+      const words = stages.includes('Finished')
+        ? { title: 'That was the last one', message: `${name} has none left on hand.` }
+        : { title: 'Is this box open now?', message: `Tasting saved. ${name} is still Aging.` };
+      const stage = await ask({ ...words, choices: [...choices, { label: 'Not now' }] });
+      if (stage) await attempt(humidor.editItem(id, { stage }));
+    },
+  };
+}

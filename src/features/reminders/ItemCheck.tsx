@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHumidor, useSelect, useToday } from '../../services/humidor/context';
+import { dayOf, formatNearDay } from '../../shared/domain/days';
+import { dueAt, isDue } from '../../shared/domain/due';
+import type { Instant, Item } from '../../shared/domain/records';
+import { DueBadge } from '../../shared/ui/Badge';
+import { Divider } from '../../shared/ui/Card';
+import { useFeedback } from '../../shared/ui/feedback/feedback';
+import { Row } from '../../shared/ui/Row';
+import { Text } from '../../shared/ui/Text';
+import { TextButton } from '../../shared/ui/TextButton';
+
+/** When an aging item was last checked, and when it is to be next. */
+export function ItemCheck({ item }: { item: Item }): ReactElement | null {
+  const humidor = useHumidor();
+  const { attempt, haptic } = useFeedback();
+  const today = useToday();
+  const next = useSelect(({ settings }) => dueAt(item, settings));
+  const due = useSelect(({ settings, now }) => isDue(item, settings, now));
+  if (item.stage !== 'Aging') return null;
+
+  const on = (instant: Instant): string =>
+    dayOf(instant) === today ? 'today' : formatNearDay(dayOf(instant), today);
+
+  return (
+    <>
+      <Divider />
+      <Row wrap spread>
+        <View accessible style={styles.dates}>
+          {due && <DueBadge />}
+          <Text variant="detailStrong">
+            {item.lastCheckedAt === null
+              ? 'Not checked yet'
+              : `Last checked ${on(item.lastCheckedAt)}`}
+          </Text>
+          <Text variant="detail" ink="muted">
+            {next === null
+              ? 'Reminders are off'
+              : `${due ? 'Due since' : 'Next check:'} ${on(next)}`}
+          </Text>
+        </View>
+        <TextButton
+          label="Mark checked"
+          onPress={() => {
+            haptic();
+            attempt(humidor.markChecked([item.id]));
+          }}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ dates: { maxWidth: '100%', alignItems: 'flex-start', gap: 2 } });

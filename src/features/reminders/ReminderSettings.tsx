@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useHumidor, useSelect, useSelectInView } from '../../services/humidor/context';
+import type { HumidorState } from '../../services/humidor/state';
+import { dayOf, formatNearDay } from '../../shared/domain/days';
+import { checksAhead } from '../../shared/domain/due';
+import { REMINDER_INTERVALS } from '../../shared/domain/records';
+import { countOf } from '../../shared/domain/words';
+import { Card } from '../../shared/ui/Card';
+import { useFeedback } from '../../shared/ui/feedback/feedback';
+import { Segmented } from '../../shared/ui/Segmented';
+import { SwitchRow } from '../../shared/ui/SwitchRow';
+import { Text } from '../../shared/ui/Text';
+
+function whatIsNext({ items, settings, now }: HumidorState): string {
+  if (!settings.agingReminders) return 'Reminders are off.';
+  const { due, next } = checksAhead(items, settings, now);
+  const lines = [
+    due > 0 && `${countOf(due, 'item')} ${due === 1 ? 'is' : 'are'} due for a check now.`,
+    next && `Next check: ${formatNearDay(dayOf(next.at), dayOf(now))}, ${next.item.name}`,
+  ];
+  return lines.filter(Boolean).join('\n') || 'Nothing is aging right now.';
+}
+
+export function ReminderSettings(): ReactElement {
+  const humidor = useHumidor();
+  const { attempt } = useFeedback();
+  const settings = useSelect(state => state.settings);
+  const next = useSelectInView(whatIsNext);
+  return (
+    <Card>
+      <SwitchRow
+        strong
+        label="Aging reminders"
+        note="A nudge to check each aging box"
+        on={settings.agingReminders}
+        onChange={on => attempt(humidor.setReminders(on))}
+      />
+      <Segmented
+        label="Time between checks"
+        options={REMINDER_INTERVALS}
+        labelOf={days => countOf(days, 'day')}
+        value={settings.reminderIntervalDays}
+        onChoose={days => attempt(humidor.setReminderInterval(days))}
+      />
+      <Text variant="detail" ink="muted" aria-live="polite">
+        {next}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useHumidor, useSelect } from '../../services/humidor/context';
+import { useFeedback } from '../../shared/ui/feedback/feedback';
+
+/** Explains, on whatever screen is open, why reminders had to go off. */
+export function useRefusalNotice(): void {
+  const humidor = useHumidor();
+  const { confirm, tell } = useFeedback();
+  const refused = useSelect(state => state.remindersRefused);
+
+  useEffect(() => {
+    async function explain(): Promise<void> {
+      humidor.acknowledgeRefusal();
+      const open = await confirm({
+        title: "Slowleaf can't send reminders",
+        message:
+          'Allow notifications for Slowleaf in your system settings, then turn Aging reminders on again.',
+        yes: 'Open settings',
+        no: 'Not now',
+        kind: 'main',
+      });
+      if (!open) return;
+      await humidor
+        .openNotificationSettings()
+        .catch(() =>
+          tell(
+            "Couldn't open settings",
+            "Open them yourself and look under Notifications. In a browser, they are behind the icon next to the page's address.",
+          ),
+        );
+    }
+    if (refused) explain();
+  }, [refused, humidor, confirm, tell]);
+}

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useHumidor } from '../../services/humidor/context';
+
+const MINUTE = 60_000;
+
+/** Lets items fall due while the app is open, and tops up reminders when it comes to the front. */
+export function useReminderClock(): void {
+  const { tick, syncReminders } = useHumidor();
+  useEffect(() => {
+    const timer = setInterval(tick, MINUTE);
+    const appState = AppState.addEventListener('change', state => {
+      if (state !== 'active') return;
+      tick();
+      syncReminders();
+    });
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+    };
+  }, [tick, syncReminders]);
+}

@@ -1,0 +1,23 @@
+import { useRef } from 'react';
+import { MAX_BACKUP_MB, tooLargeToRestore } from '../../services/backup/backupFiles';
+import { useHumidor } from '../../services/humidor/context';
+import { useFeedback } from '../../shared/ui/feedback/feedback';
+
+export function useSaveBackup(): () => Promise<void> {
+  const humidor = useHumidor();
+  const { attempt, showProgress, tell, toast } = useFeedback();
+  const busy = useRef(false);
+
+  return async () => {
+    if (busy.current) return;
+    busy.current = true;
+    const file = (await attempt(showProgress('Saving a backup', humidor.saveBackup)))?.result;
+    busy.current = false;
+    if (!file) return;
+    if (!tooLargeToRestore(file.bytes)) return toast('Backup saved');
+    await tell(
+      'This backup is too large to restore',
+      `It was saved whole, but Slowleaf restores files of up to ${MAX_BACKUP_MB} MB.`,
+    );
+  };
+}

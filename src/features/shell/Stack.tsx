@@ -1,0 +1,79 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import type { ScreenProps, StackParams } from '../../shared/navigation';
+import { navigationTheme } from '../../shared/theme/libraryThemes';
+import { useTheme } from '../../shared/theme/theme';
+import { YearComparisonScreen } from '../insights/YearComparisonScreen';
+import { ItemDetail } from '../inventory/detail/ItemDetail';
+import { ReadingsScreen } from '../inventory/detail/ReadingsScreen';
+import { ItemFormScreen } from '../inventory/form/ItemFormScreen';
+import { useStageQuestions } from '../inventory/stageQuestions';
+import { ItemCheck } from '../reminders/ItemCheck';
+import { useOpenedReminders } from '../reminders/useOpenedReminders';
+import { useRefusalNotice } from '../reminders/useRefusalNotice';
+import { useReminderClock } from '../reminders/useReminderClock';
+import { TastingForm } from '../tastings/form/TastingForm';
+import { ItemTastings } from '../tastings/ItemTastings';
+import { useDraftOffers } from '../tastings/useDraftOffers';
+import { useOpenTasting } from '../tastings/useOpenTasting';
+import { COVERING } from './covering';
+import { inScene } from './Scene';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
+
+const OPTIONS = { headerShown: false, presentation: COVERING.presentation };
+
+/** What goes on behind every screen while the journal is open. */
+function Errands(): null {
+  useReminderClock();
+  useOpenedReminders();
+  useRefusalNotice();
+  useDraftOffers();
+  return null;
+}
+
+function Home(): ReactElement {
+  return (
+    <>
+      <Tabs />
+      <Errands />
+    </>
+  );
+}
+
+function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
+  const { itemId } = route.params;
+  const openTasting = useOpenTasting();
+  return (
+    <ItemDetail
+      key={itemId}
+      itemId={itemId}
+      Check={ItemCheck}
+      Tastings={ItemTastings}
+      onAddTasting={() => openTasting(itemId, null)}
+    />
+  );
+}
+
+function TastingFormScreen({ route }: ScreenProps<'TastingForm'>): ReactElement {
+  return <TastingForm identity={route.params} onOffer={useStageQuestions().offer} />;
+}
+
+export function Stack(): ReactElement {
+  const theme = useTheme();
+  const forNavigation = useMemo(() => navigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer theme={forNavigation} documentTitle={{ enabled: false }}>
+      <Navigator screenLayout={inScene} screenOptions={OPTIONS}>
+        <Screen name="Tabs" component={Home} />
+        <Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Screen name="ItemForm" component={ItemFormScreen} />
+        <Screen name="Readings" component={ReadingsScreen} />
+        <Screen name="TastingForm" component={TastingFormScreen} />
+        <Screen name="YearComparison" component={YearComparisonScreen} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

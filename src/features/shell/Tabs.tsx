@@ -1,0 +1,68 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabParams } from '../../shared/navigation';
+import { useTheme } from '../../shared/theme/theme';
+import { typeScale } from '../../shared/theme/type';
+import { Icon, type IconName } from '../../shared/ui/Icon';
+import { Text } from '../../shared/ui/Text';
+import { InsightsScreen } from '../insights/InsightsScreen';
+import { InventoryScreen } from '../inventory/list/InventoryScreen';
+import { ReminderSettings } from '../reminders/ReminderSettings';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { TimelineScreen } from '../tastings/TimelineScreen';
+import { inScene } from './Scene';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
+
+/** Four labels share the narrowest screen up to this size. */
+const LARGEST_LABEL = 1.25;
+
+function TabLabel({ name, focused }: { name: string; focused: boolean }): ReactElement {
+  const type = typeScale(Math.min(useTheme().textScale, LARGEST_LABEL));
+  return (
+    <Text
+      ink={focused ? 'primary' : 'muted'}
+      allowFontScaling={false}
+      style={focused ? type.smallStrong : type.small}
+    >
+      {name}
+    </Text>
+  );
+}
+
+function tab(icon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+    tabBarLabel: ({ focused, children }) => <TabLabel name={children} focused={focused} />,
+  };
+}
+
+function Settings(): ReactElement {
+  return <SettingsScreen reminders={<ReminderSettings />} />;
+}
+
+export function Tabs(): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Navigator
+      screenLayout={inScene}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarLabelPosition: 'below-icon',
+        tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: 62 + bottom, paddingTop: 2 },
+      })}
+    >
+      <Screen name="Inventory" component={InventoryScreen} options={tab('archive-outline')} />
+      <Screen name="Timeline" component={TimelineScreen} options={tab('timeline-clock-outline')} />
+      <Screen name="Insights" component={InsightsScreen} options={tab('chart-donut')} />
+      <Screen name="Settings" component={Settings} options={tab('cog-outline')} />
+    </Navigator>
+  );
+}

@@ -1,0 +1,88 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelect, useTastings } from '../../services/humidor/context';
+import { countTags, rankTags } from '../../shared/domain/flavors';
+import { averageRating } from '../../shared/domain/ratings';
+import type { Tasting } from '../../shared/domain/records';
+import { dotted, formatAverage, formatCount } from '../../shared/domain/words';
+import { useStack } from '../../shared/navigation';
+import { Loading } from '../../shared/ui/EmptyState';
+import { byId, List } from '../../shared/ui/List';
+import { Row } from '../../shared/ui/Row';
+import { Text } from '../../shared/ui/Text';
+import { TextButton } from '../../shared/ui/TextButton';
+import { TastingCard } from './TastingCard';
+import { useOpenTasting } from './useOpenTasting';
+
+const USUAL_TAGS = 4;
+
+interface SummaryProps {
+  itemId: string;
+  tastings: readonly Tasting[];
+}
+
+function Summary({ itemId, tastings }: SummaryProps): ReactElement {
+  const navigation = useStack();
+  const average = averageRating(tastings);
+  const usual = rankTags(countTags(tastings)).slice(0, USUAL_TAGS);
+  return (
+    <View style={styles.summary}>
+      <Row wrap spread>
+        <Row wrap baseline>
+          <Text variant="name" role="heading" aria-level={2}>
+            Tastings
+          </Text>
+          {tastings.length > 0 && (
+            <Text variant="detail" ink="muted">
+              {dotted(formatCount(tastings.length), average && `average ${formatAverage(average)}`)}
+            </Text>
+          )}
+        </Row>
+        <TextButton
+          label="Compare years"
+          onPress={() => navigation.navigate('YearComparison', { itemId })}
+        />
+      </Row>
+      {tastings.length === 0 && (
+        <Text ink="muted">None yet. Add one when you light the first.</Text>
+      )}
+      {usual.length > 0 && (
+        <Text variant="detail" ink="muted">
+          Most often: {usual.join(', ')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  itemId: string;
+  header: ReactElement;
+}
+
+/** An item's journal, newest first. */
+export const ItemTastings = memo(({ itemId, header }: Props): ReactElement => {
+  const open = useOpenTasting();
+  const tastings = useTastings(itemId);
+  const loaded = useSelect(state => state.historyLoaded);
+  const year = useSelect(state => state.items.get(itemId)?.productionYear ?? null);
+  const top = useMemo(
+    () => (
+      <>
+        {header}
+        {loaded ? <Summary itemId={itemId} tastings={tastings} /> : <Loading />}
+      </>
+    ),
+    [header, loaded, itemId, tastings],
+  );
+  return (
+    <List
+      data={tastings}
+      keyExtractor={byId}
+      renderItem={({ item }) => <TastingCard tasting={item} productionYear={year} onOpen={open} />}
+      ListHeaderComponent={top}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ summary: { marginBottom: 12 } });

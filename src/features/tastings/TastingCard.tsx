@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ageAt, formatDay } from '../../shared/domain/days';
+import type { Tasting } from '../../shared/domain/records';
+import { strengthLabel } from '../../shared/domain/words';
+import { TagBadges } from '../../shared/ui/Badge';
+import { Card } from '../../shared/ui/Card';
+import { Row } from '../../shared/ui/Row';
+import { spoken } from '../../shared/ui/spoken';
+import { Text } from '../../shared/ui/Text';
+import { Stars, starsLabel } from './Stars';
+import type { OpenTasting } from './useOpenTasting';
+
+interface Props {
+  tasting: Tasting;
+  productionYear: number | null;
+  /** Without it the card is only a glance, with the start of the notes. */
+  onOpen?: OpenTasting;
+}
+
+export const TastingCard = memo(({ tasting, productionYear, onOpen }: Props): ReactElement => {
+  const { id, itemId, rating, flavorTags, notes } = tasting;
+  const day = formatDay(tasting.tastedOn);
+  const age = ageAt(tasting.tastedOn, productionYear);
+  const strength = tasting.strength && strengthLabel(tasting.strength);
+  return (
+    <Card
+      label={spoken(day, age, rating && starsLabel(rating), strength, ...flavorTags, notes)}
+      onPress={onOpen && (() => onOpen(itemId, id))}
+    >
+      <Row wrap spread>
+        <Row wrap baseline>
+          <Text variant="strong">{day}</Text>
+          {age !== null && (
+            <Text variant="detail" ink="muted">
+              {age}
+            </Text>
+          )}
+        </Row>
+        <Stars rating={rating} />
+      </Row>
+      <TagBadges tags={flavorTags}>
+        {strength !== null && (
+          <Text variant="detail" ink="muted" style={flavorTags.length > 0 && styles.afterTags}>
+            {strength}
+          </Text>
+        )}
+      </TagBadges>
+      {notes !== null && <Text numberOfLines={onOpen ? undefined : 3}>{notes}</Text>}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ afterTags: { marginLeft: 4 } });

@@ -1,0 +1,64 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelectInView } from '../../services/humidor/context';
+import { formatDay } from '../../shared/domain/days';
+import type { ByItem, Tasting } from '../../shared/domain/records';
+import { timelineRows, type TimelineHeading } from '../../shared/domain/timeline';
+import { EmptyState, Loading } from '../../shared/ui/EmptyState';
+import { TabTitle } from '../../shared/ui/headers';
+import { byId, List } from '../../shared/ui/List';
+import { Screen } from '../../shared/ui/Screen';
+import { Text } from '../../shared/ui/Text';
+import { TimelineRow } from './TimelineRow';
+import { useOpenTasting } from './useOpenTasting';
+
+function Heading({ heading, day }: TimelineHeading): ReactElement {
+  return heading === 'year' ? (
+    <Text variant="headline" ink="primary" role="heading" aria-level={2} style={styles.year}>
+      {formatDay(day, 'YYYY')}
+    </Text>
+  ) : (
+    <Text variant="section" ink="muted" role="heading" aria-level={3} style={styles.month}>
+      {formatDay(day, 'MMMM YYYY')}
+    </Text>
+  );
+}
+
+const typeOf = (row: TimelineHeading | Tasting): string =>
+  'heading' in row ? row.heading : 'tasting';
+
+function Timeline({ tastings }: { tastings: ByItem<Tasting> }): ReactElement {
+  const open = useOpenTasting();
+  const rows = useMemo(() => timelineRows(tastings), [tastings]);
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon="notebook-outline"
+        title="No tastings yet"
+        message="Open an item and add a tasting to start your journal."
+      />
+    );
+  }
+  return (
+    <List
+      data={rows}
+      keyExtractor={byId}
+      getItemType={typeOf}
+      renderItem={({ item: row }) =>
+        'heading' in row ? <Heading {...row} /> : <TimelineRow tasting={row} onOpen={open} />
+      }
+    />
+  );
+}
+
+export function TimelineScreen(): ReactElement {
+  const tastings = useSelectInView(state => state.historyLoaded && state.tastings);
+  return (
+    <Screen aboveTabs>
+      <TabTitle title="Timeline" />
+      {tastings ? <Timeline tastings={tastings} /> : <Loading />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ year: { paddingTop: 8 }, month: { paddingVertical: 8 } });

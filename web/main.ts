@@ -1,0 +1,4 @@
+import { deviceSettings } from '../src/services/device';
+import { mount } from './mount';
+
+mount(deviceSettings());
