@@ -1,0 +1,6 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Early on a local day, so that the next hours fall on it too. */
+export const START = new Date(2025, 0, 10, 8).getTime();
