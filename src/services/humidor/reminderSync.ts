@@ -1,6 +1,6 @@
 import { changedFields } from '../../shared/collections';
+import { planAroundLate } from '../../shared/domain/lateReminders';
 import type { ById, ScheduledReminder, Settings } from '../../shared/domain/records';
-import { MOST_PENDING, planReminders } from '../../shared/domain/reminderPlan';
 import { coalesced, createQueue } from '../../shared/tasks';
 import type { LaunchSettings } from './launchSettings';
 import type { HumidorStore } from './state';
@@ -56,20 +56,13 @@ export function createReminderSync(
   async function matchPhone(): Promise<ById<ScheduledReminder>> {
     const pending = new Set(await notifier.pendingIds());
     const state = store.getState();
-    const now = clock();
-
-    // A dozing phone delivers late. Those notifications are left to come, and take up room.
-    const late = new Set<string>();
-    for (const { fireAt, notificationId } of state.reminders.values()) {
-      if (fireAt <= now && pending.has(notificationId)) late.add(notificationId);
-    }
-    const { notifications, rows } = planReminders(state, now, MOST_PENDING - late.size);
+    const { notifications, rows, late } = planAroundLate(state, pending, clock());
 
     if (!state.settings.agingReminders) {
       if (pending.size > 0) await notifier.cancelAll();
       return rows;
     }
-    const wanted = new Set(Array.from(rows.values(), row => row.notificationId));
+    const wanted = new Set([...late, ...notifications.map(planned => planned.notificationId)]);
     for (const id of pending) if (!wanted.has(id)) await notifier.cancel(id);
 
     const changed = new Set(changedRows(state.reminders, rows).map(row => row.notificationId));
@@ -81,10 +74,11 @@ export function createReminderSync(
   }
 
   async function refuse(patch?: Partial<Settings>): Promise<void> {
+    const pending = new Set(await notifier.pendingIds().catch(() => []));
     await notifier.cancelAll().catch(leaveForNextSync);
     await write((state, stamp) => {
       const settings = { ...state.settings, ...patch, agingReminders: false };
-      const { rows } = planReminders({ ...state, settings }, stamp.now);
+      const { rows } = planAroundLate({ ...state, settings }, pending, stamp.now);
       return [{ kind: 'putSettings', settings }, ...storeRows(rows)(state, stamp)];
     }).catch(leaveForNextSync);
     store.setState({ remindersRefused: true });

@@ -26,7 +26,7 @@ export interface ReminderPlan {
   rows: ById<ScheduledReminder>;
 }
 
-interface PlanInput {
+export interface PlanInput {
   items: ById<Item>;
   settings: Settings;
   reminders: ById<ScheduledReminder>;

@@ -1,0 +1,28 @@
+import { isDue, waitingSince } from './due';
+import type { Instant } from './records';
+import { MOST_PENDING, planReminders, type PlanInput, type ReminderPlan } from './reminderPlan';
+
+/**
+ * A dozing phone delivers late. A notification that is past its time and still `pending` is left
+ * to come, and takes up room, as long as one of its items is due. For the others it never counted.
+ */
+export function planAroundLate(
+  { items, settings, reminders: stored }: PlanInput,
+  pending: ReadonlySet<string>,
+  now: Instant,
+): ReminderPlan & { late: ReadonlySet<string> } {
+  const late = new Set<string>();
+  const reminders = new Map(stored);
+  for (const row of stored.values()) {
+    if (row.fireAt > now || !pending.has(row.notificationId)) continue;
+    const item = items.get(row.itemId);
+    if (item && row.since === waitingSince(item) && isDue(item, settings, now)) {
+      late.add(row.notificationId);
+    } else if (row.announcedBy) {
+      reminders.set(row.itemId, { ...row, notificationId: row.announcedBy });
+    } else {
+      reminders.delete(row.itemId);
+    }
+  }
+  return { ...planReminders({ items, settings, reminders }, now, MOST_PENDING - late.size), late };
+}
