@@ -23,17 +23,23 @@ export function reminderCommands(
   reminders: ReminderSync,
   notifier: Notifier,
 ): ReminderCommands {
+  // The switch may go off again while the system is still asking for permission.
+  let wantedOn = false;
+  const acknowledgeRefusal = (): void => store.setState({ remindersRefused: false });
+
   async function changeSettings(patch: Partial<Settings>): Promise<void> {
     await write(({ settings }) => [{ kind: 'putSettings', settings: { ...settings, ...patch } }]);
   }
 
   return {
     async setReminders(on) {
+      wantedOn = on;
       if (!on) return changeSettings({ agingReminders: false });
       const permission = await notifier.requestPermission().catch(() => 'unknown' as const);
-      return permission === 'granted'
-        ? changeSettings({ agingReminders: true, notificationPermission: permission })
-        : reminders.refuse({ notificationPermission: permission });
+      if (!wantedOn) return;
+      if (permission !== 'granted') return reminders.refuse({ notificationPermission: permission });
+      acknowledgeRefusal();
+      return changeSettings({ agingReminders: true, notificationPermission: permission });
     },
 
     setReminderInterval: days => changeSettings({ reminderIntervalDays: days }),
@@ -54,6 +60,6 @@ export function reminderCommands(
     },
 
     clearReminded: () => store.setState({ reminded: null }),
-    acknowledgeRefusal: () => store.setState({ remindersRefused: false }),
+    acknowledgeRefusal,
   };
 }
