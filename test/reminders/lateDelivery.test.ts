@@ -22,6 +22,16 @@ test('a late notification is left to come, and takes up room until it has', asyn
   expect(phone.wait(HOUR)).toEqual([]);
 });
 
+test('those held back for over a day become one, and make room for the next', async () => {
+  const phone = await dozingPhone(55);
+  phone.now += 51 * DAY;
+  await phone.launch();
+  expect(phone.notifier.scheduled.map(({ title }) => title)).toEqual([
+    '52 cigars are due for a check',
+    ...boxes(55).slice(52),
+  ]);
+});
+
 test.each([
   ['checked', app => app.markChecked(['Box 1'])],
   ['opened', app => app.editItem('Box 1', { stage: 'Opened' })],

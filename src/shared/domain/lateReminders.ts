@@ -3,6 +3,12 @@ import type { Instant } from './records';
 import { MOST_PENDING, planReminders, type PlanInput, type ReminderPlan } from './reminderPlan';
 
 /**
+ * Notifications held back for longer, as after a force stop, would come in a flood and meanwhile
+ * leave no room for the next ones. Their items are planned anew, as overdue.
+ */
+const MOST_LATE = 24 * 60 * 60 * 1000;
+
+/**
  * A dozing phone delivers late. A notification that is past its time and still `pending` is left
  * to come, and takes up room, as long as one of its items is due. For the others it never counted.
  */
@@ -16,7 +22,8 @@ export function planAroundLate(
   for (const row of stored.values()) {
     if (row.fireAt > now || !pending.has(row.notificationId)) continue;
     const item = items.get(row.itemId);
-    if (item && row.since === waitingSince(item) && isDue(item, settings, now)) {
+    const stillDue = item && row.since === waitingSince(item) && isDue(item, settings, now);
+    if (stillDue && now - row.fireAt <= MOST_LATE) {
       late.add(row.notificationId);
     } else if (row.announcedBy) {
       reminders.set(row.itemId, { ...row, notificationId: row.announcedBy });
