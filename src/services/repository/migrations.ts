@@ -1,3 +1,4 @@
+import { refuseIfDamaged } from './damage';
 import { StorageError } from './repository';
 import { runAtomically, type Connection, type Statement } from './sql';
 
@@ -107,5 +108,6 @@ export async function migrate(db: Connection, migrations: Migrations = MIGRATION
   const format = await formatOf(db);
   if (format < 0) throw new StorageError('damaged', `Database format ${format}`);
   if (format > migrations.length) throw new StorageError('newer', `Database format ${format}`);
+  if (format < migrations.length) await refuseIfDamaged(db);
   for (const step of migrationSteps(migrations).slice(format)) await runAtomically(db, step);
 }

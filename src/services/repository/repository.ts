@@ -29,7 +29,7 @@ export interface Repository {
   commit(changes: readonly Change[], onProgress?: OnProgress): Promise<void>;
   /** Starts new storage that holds this journal. The damaged file is kept, untouched. */
   recover(journal: Journal, onProgress?: OnProgress): Promise<void>;
-  /** Wipes what deleted records left behind, and any damaged file that was kept. */
+  /** Wipes, as far as it can, what deleted records left behind and any damaged file kept. */
   scrub(): Promise<void>;
 }
 

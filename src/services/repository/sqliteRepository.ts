@@ -1,7 +1,8 @@
 import { replaceJournal } from '../../shared/domain/changes';
 import type { Journal } from '../../shared/domain/records';
 import { createQueue } from '../../shared/tasks';
-import { connect, fileName, fileNumbers, journalNumber } from './databaseFiles';
+import { asStorageError, refuseIfDamaged } from './damage';
+import { connect, journalNumber, removeAllBut } from './databaseFiles';
 import { migrate, migrationSteps } from './migrations';
 import { readAll, readInPages } from './reads';
 import { StorageError, type Repository, type Shelf } from './repository';
@@ -9,14 +10,15 @@ import { inTransaction, runAtomically, type Connection, type Driver } from './sq
 import { DRAFT, ITEM, READING, REMINDER, SETTINGS, TASTING } from './tables';
 import { statementsFor } from './writes';
 
-// The phone's library gives no result code, only SQLite's message in a plain object.
-const DAMAGE =
-  /malformed|not a database|corrupt|unsupported file format|no such (table|column)|already exists/i;
+interface OpenFile {
+  db: Connection;
+  number: number;
+  verified: boolean;
+}
 
-function asStorageError(error: unknown): StorageError {
-  if (error instanceof StorageError) return error;
-  const message = String((error as { message?: string } | undefined)?.message ?? error);
-  return new StorageError(DAMAGE.test(message) ? 'damaged' : 'unavailable', message);
+async function verifyOnce(file: OpenFile): Promise<void> {
+  if (!file.verified) await refuseIfDamaged(file.db);
+  file.verified = true;
 }
 
 async function readShelf(db: Connection): Promise<Shelf> {
@@ -37,57 +39,58 @@ async function readHistory(db: Pick<Connection, 'run'>): Promise<Omit<Journal, '
 export function createSqliteRepository(driver: Driver): Repository {
   // There is one connection, so a read outside the queue would see a write that may yet roll back.
   const queue = createQueue();
-  let connection: Connection | undefined;
+  let file: OpenFile | undefined;
 
   function inTurn<T>(task: () => Promise<T>): Promise<T> {
     return queue(task).catch((error: unknown) => Promise.reject(asStorageError(error)));
   }
 
-  function using<T>(task: (db: Connection) => Promise<T>): Promise<T> {
-    return inTurn(() =>
-      connection ? task(connection) : Promise.reject(new Error('The journal is not open')),
-    );
+  function using<T>(task: (file: OpenFile) => Promise<T>): Promise<T> {
+    return inTurn(() => (file ? task(file) : Promise.reject(new Error('The journal is not open'))));
   }
 
+  const run: Connection['run'] = statement => using(({ db }) => db.run(statement));
+
   async function disconnect(): Promise<void> {
-    const db = connection;
-    connection = undefined;
+    const db = file?.db;
+    file = undefined;
     await db?.close();
   }
 
   return {
     open: () =>
       inTurn(async () => {
+        // A second try starts afresh: the old connection would answer from the pages it has cached.
+        await disconnect();
+        const number = await journalNumber(driver);
+        file = { db: await connect(driver, number), number, verified: false };
         try {
-          connection ??= await connect(driver, await journalNumber(driver));
-          await migrate(connection);
-          return await readShelf(connection);
+          await migrate(file.db);
+          return await readShelf(file.db);
         } catch (error) {
           await disconnect();
           throw error;
         }
       }),
 
-    readHistory: () => readHistory({ run: statement => using(db => db.run(statement)) }),
+    readHistory: () => readHistory({ run }),
 
     readJournal: () =>
-      using(db =>
+      using(({ db }) =>
         inTransaction(db, async () => ({
           items: await readAll(db, ITEM),
           ...(await readHistory(db)),
         })),
       ),
 
-    verify: () =>
-      using(async db => {
-        const [row] = await db.run({ sql: 'PRAGMA quick_check(1)' });
-        // The column's name differs between SQLite versions.
-        const [verdict] = Object.values(row);
-        if (verdict !== 'ok') throw new StorageError('damaged', String(verdict));
-      }),
+    verify: () => using(verifyOnce),
 
     commit: (changes, onProgress) =>
-      using(db => runAtomically(db, changes.flatMap(statementsFor), onProgress)),
+      using(async open => {
+        // A write can come before the launch has got to its check, and would spread any damage.
+        await verifyOnce(open);
+        await runAtomically(open.db, changes.flatMap(statementsFor), onProgress);
+      }),
 
     recover: (journal, onProgress) =>
       inTurn(async () => {
@@ -101,15 +104,14 @@ export function createSqliteRepository(driver: Driver): Repository {
         }
       }),
 
-    scrub: () =>
-      using(async db => {
-        const current = await journalNumber(driver);
-        for (const number of await fileNumbers(driver)) {
-          if (number !== current) await driver.remove(fileName(number));
-        }
-        await db.run({ sql: 'VACUUM' });
+    async scrub() {
+      // Each takes its own turn, so one that fails, as VACUUM does on a full disk, stops no other.
+      await Promise.allSettled([
+        using(({ number }) => removeAllBut(driver, number)),
+        run({ sql: 'VACUUM' }),
         // On iOS the library turns on the write-ahead log, which keeps old pages until emptied.
-        await db.run({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)' });
-      }),
+        run({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)' }),
+      ]);
+    },
   };
 }

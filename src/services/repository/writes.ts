@@ -84,7 +84,9 @@ function updateTagged<T extends Tagged>(
   ids: readonly string[],
   patch: Partial<T>,
 ): Statement[] {
-  const updates = whereIn(updateAll(table, patch), 'id', ids);
+  const update = updateAll(table, patch);
+  // Tags are not a column, so a patch of tags alone has nothing to set.
+  const updates = update.params?.length ? whereIn(update, 'id', ids) : [];
   const { flavorTags } = patch;
   if (!flavorTags) return updates;
   const tagged = ids.map(id => ({ id, flavorTags }));
