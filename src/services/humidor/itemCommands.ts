@@ -1,7 +1,7 @@
 import * as rules from '../../shared/domain/itemChanges';
 import type { ItemFields, Stage } from '../../shared/domain/records';
 import { entriesOf } from './state';
-import { offerAfter, onItem, type Writer } from './writer';
+import { isRepeat, offerAfter, onItem, type Writer } from './writer';
 
 /** Those that can empty a box answer with the stages to offer. */
 export interface ItemCommands {
@@ -19,7 +19,9 @@ export function itemCommands({ write, writeHistory }: Writer): ItemCommands {
 
   return {
     async addItem(id, fields) {
-      await writerFor(fields)((_, stamp) => rules.addItem(id, fields, stamp));
+      await writerFor(fields)(({ items }, stamp) =>
+        isRepeat(items.get(id), fields) ? [] : rules.addItem(id, fields, stamp),
+      );
     },
     async editItem(id, fields) {
       const rule = onItem(id, (item, stamp) => rules.editItem(item, fields, stamp));

@@ -1,8 +1,9 @@
+import { inTagOrder } from '../../shared/domain/flavors';
 import { stepQuantity } from '../../shared/domain/itemChanges';
 import type { Draft, Stage, TastingFields, TastingInput } from '../../shared/domain/records';
 import { storableText } from '../../shared/domain/text';
 import { findTasting } from './state';
-import { offerAfter, onItem, type Rule, type Writer } from './writer';
+import { isRepeat, offerAfter, onItem, type Rule, type Writer } from './writer';
 
 /** Which form is writing, for which item, and which tasting it edits. */
 export type FormIdentity = Pick<Draft, 'id' | 'itemId' | 'tastingId'>;
@@ -20,18 +21,27 @@ export interface TastingCommands {
 /** Android cannot read back a row over 2 MB, so one huge paste could lock the journal. */
 const MAX_DRAFT_NOTES = 100_000;
 
+/** A draft passes no schema, so this gives it the shape in which storage hands it back. */
+function storable(input: TastingInput): TastingInput {
+  const notes = storableText(input.notes.slice(0, MAX_DRAFT_NOTES));
+  return { ...input, notes, flavorTags: inTagOrder(input.flavorTags) };
+}
+
 export function tastingCommands({ write, writeHistory }: Writer): TastingCommands {
   return {
     async addTasting({ id, itemId }, fields, takeOne) {
-      const rule = onItem(itemId, (item, stamp) => [
-        {
-          kind: 'addTastings',
-          tastings: [{ ...fields, id, itemId, entryOrder: stamp.entryOrder, createdAt: stamp.now }],
-        },
-        { kind: 'deleteDraft', id },
-        ...(takeOne ? stepQuantity(item, -1, stamp) : []),
-      ]);
-      return offerAfter(await writeHistory(rule), itemId, true);
+      const rule = onItem(itemId, (item, stamp, state) => {
+        if (isRepeat(findTasting(state, itemId, id), fields)) return [];
+        const { entryOrder, now: createdAt } = stamp;
+        return [
+          { kind: 'addTastings', tastings: [{ ...fields, id, itemId, entryOrder, createdAt }] },
+          { kind: 'deleteDraft', id },
+          ...(takeOne ? stepQuantity(item, -1, stamp) : []),
+        ];
+      });
+      const written = await writeHistory(rule);
+      const tasted = written.after.tastings !== written.before.tastings;
+      return offerAfter(written, itemId, tasted);
     },
 
     async editTasting({ id, itemId, tastingId }, fields) {
@@ -49,11 +59,13 @@ export function tastingCommands({ write, writeHistory }: Writer): TastingCommand
       await writeHistory(() => [{ kind: 'deleteTasting', id, itemId }]);
     },
 
-    async keepDraft(form, input) {
-      const notes = storableText(input.notes.slice(0, MAX_DRAFT_NOTES));
-      const rule: Rule = (_, { now }) => [
-        { kind: 'putDraft', draft: { ...input, ...form, notes, updatedAt: now } },
-      ];
+    async keepDraft({ id, itemId, tastingId }, input) {
+      const draft = { ...storable(input), id, itemId, tastingId };
+      // Once a tasting has taken the form's id, a draft under that id could never be saved.
+      const rule: Rule = (state, { now }) =>
+        findTasting(state, itemId, id)
+          ? []
+          : [{ kind: 'putDraft', draft: { ...draft, updatedAt: now } }];
       await write(rule);
     },
 

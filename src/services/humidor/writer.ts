@@ -1,3 +1,4 @@
+import { changedFields } from '../../shared/collections';
 import type { Change } from '../../shared/domain/changes';
 import type { Stamp } from '../../shared/domain/itemChanges';
 import type { Item, Stage } from '../../shared/domain/records';
@@ -62,6 +63,11 @@ export function onItem(
     if (!item) throw new Error('The item no longer exists');
     return rule(item, stamp, state);
   };
+}
+
+/** Whether a form's record is stored just as it is being saved: the second half of a double tap. */
+export function isRepeat<T extends object>(stored: T | undefined, fields: T): boolean {
+  return stored !== undefined && Object.keys(changedFields(stored, fields)).length === 0;
 }
 
 /** The stages to offer for an item after a write. */
