@@ -10,7 +10,7 @@ export const MOST_PENDING = 50;
 const MOST_APART_IN_A_DAY = 3;
 const MINUTE = 60_000;
 
-export interface PlannedNotification {
+interface PlannedNotification {
   notificationId: string;
   /** Null when several items share it. */
   itemId: string | null;
