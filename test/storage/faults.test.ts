@@ -77,6 +77,12 @@ test.each([0x00, 0xff])('any one page filled with the byte %i is found', async b
   }
 });
 
+test('a file of zero bytes, as a killed first launch leaves, starts a new journal', async () => {
+  phone.putFile(Buffer.alloc(0));
+  const { status, items } = (await relaunch(phone)).state();
+  expect([status, items.size]).toEqual(['ready', 0]);
+});
+
 test('a file that will not open is left as it is, even by a restore', async () => {
   phone.canOpen = () => false;
   const app = await launchWatched();
