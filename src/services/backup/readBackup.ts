@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { chunks } from '../../shared/collections';
 import type { Entry, Journal } from '../../shared/domain/records';
+import { storableText } from '../../shared/domain/text';
 import { formatCount } from '../../shared/domain/words';
 import { breathe, type OnProgress } from '../../shared/tasks';
 import { BackupError } from './backupFiles';
 import { backupItem, backupReading, backupTasting, FORMAT, VERSION } from './format';
 
 const RECORDS_AT_A_TIME = 2000;
-const FOREIGN = "This file isn't a Slowleaf backup.";
 
 const list = z.array(z.unknown(), 'Use a list');
 const lists = z.object({ items: list, readings: list, tastings: list });
@@ -17,43 +17,37 @@ function parseJson(text: string): unknown {
   // trim also takes off a byte-order mark.
   const json = text.trim();
   if (json === '') throw new BackupError('This file is empty.');
-  const ours = json.includes(FORMAT);
-  if (json.includes('\ufffd')) {
-    throw new BackupError(
-      ours
-        ? "Some of this backup's letters can't be read. Save the file as UTF-8 text."
-        : "This file isn't a Slowleaf backup, or isn't saved as UTF-8 text.",
-    );
-  }
   try {
     return JSON.parse(json);
   } catch {
     throw new BackupError(
-      ours || json.startsWith('{')
+      json.startsWith('{') || json.includes(FORMAT)
         ? "This file is cut off or garbled: it isn't complete JSON."
-        : FOREIGN,
+        : "This file isn't a Slowleaf backup. A backup is JSON, saved as UTF-8 text.",
     );
   }
 }
 
-function describeIssue(issue: z.core.$ZodIssue): string {
+function describeIssue(issue: z.core.$ZodIssue, record: unknown): string {
   if (issue.code === 'unrecognized_keys') return `has an unknown field, ${brief(issue.keys[0])}`;
   if (issue.path.length === 0) return "isn't a record";
   const field = String(issue.path[0]);
-  if (issue.input === undefined) return `has no ${field}`;
-  return `has a bad ${field}, ${brief(issue.input)}. ${issue.message}`;
+  // Not the issue's own input, which may have been cleaned and so not be what the file says.
+  const value = issue.path.reduce((parent: unknown, key) => Object(parent)[key], record);
+  if (value === undefined) return `has no ${field}`;
+  return `has a bad ${field}, ${brief(value)}. ${issue.message}`;
 }
 
 function brief(value: unknown): string {
   const text = JSON.stringify(value);
-  return text.length > 40 ? `${text.slice(0, 40)}…` : text;
+  return text.length > 40 ? `${storableText(text.slice(0, 40))}…` : text;
 }
 
 /** `place` says where the value stands in the file. */
 function checked<T>(schema: z.ZodType<T>, value: unknown, place: () => string): T {
-  const result = schema.safeParse(value, { reportInput: true });
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
-  throw new BackupError(`${place()} ${describeIssue(result.error.issues[0])}.`);
+  throw new BackupError(`${place()} ${describeIssue(result.error.issues[0], value)}.`);
 }
 
 const nth = (noun: string, index: number): string => `${noun} ${formatCount(index + 1)}`;
@@ -81,7 +75,12 @@ function inEntryOrder<T extends Entry>(noun: string, entries: T[], itemIds: Set<
 export async function readBackup(text: string, onProgress?: OnProgress): Promise<Journal> {
   const json = parseJson(text);
   if (!z.object({ format: z.literal(FORMAT) }).safeParse(json).success) {
-    throw new BackupError(FOREIGN);
+    throw new BackupError("This file isn't a Slowleaf backup.");
+  }
+  if (text.includes('\ufffd')) {
+    throw new BackupError(
+      "Some of this backup's letters can't be read. Save the file as UTF-8 text.",
+    );
   }
   if (checked(versioned, json, () => 'This backup').version > VERSION) {
     throw new BackupError(
