@@ -21,4 +21,6 @@ export interface BackupFiles {
   save(name: string, text: string): Promise<{ bytes: number } | null>;
   /** Answers with the chosen file's text. One that is too large is refused unread. */
   pick(): Promise<string | null>;
+  /** Where those two go through a copy, removes any that was left because the app was killed. */
+  scrub?(): Promise<void>;
 }

@@ -6,7 +6,11 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { newId } from '../ids';
 import { refuseIfTooLarge, type BackupFiles } from './backupFiles';
+
+/** Each copy in the cache, the picker's or ours, has a folder of its own, named by a UUID. */
+const COPY_FOLDER = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 /** Backing out of a dialog, or tapping twice before it opens, is not an error. */
 function nullIfDeclined(error: unknown): null {
@@ -15,19 +19,21 @@ function nullIfDeclined(error: unknown): null {
   throw error;
 }
 
-async function withTemporaryFile<T>(path: string, work: () => Promise<T>): Promise<T> {
+async function withTemporary<T>(path: string, work: () => Promise<T>): Promise<T> {
   try {
     return await work();
   } finally {
-    // The work may have failed before there was a file.
+    // The work may have failed before there was anything to remove.
     await FileSystem.unlink(path).catch(() => undefined);
   }
 }
 
 function save(name: string, text: string): Promise<{ bytes: number }> {
+  const folder = `${Dirs.CacheDir}/${newId()}`;
   // iOS takes the saved file's name from this one.
-  const path = `${Dirs.CacheDir}/${name}`;
-  return withTemporaryFile(path, async () => {
+  const path = `${folder}/${name}`;
+  return withTemporary(folder, async () => {
+    await FileSystem.mkdir(folder);
     await FileSystem.writeFile(path, text, 'utf8');
     const { size } = await FileSystem.stat(path);
     const [saved] = await saveDocuments({
@@ -54,15 +60,22 @@ async function pickText(): Promise<string> {
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
   const path = decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
-  return withTemporaryFile(path, async () => {
+  return withTemporary(path, async () => {
     refuseIfTooLarge((await FileSystem.stat(path)).size);
     return FileSystem.readFile(path, 'utf8');
   });
+}
+
+async function scrub(): Promise<void> {
+  for (const name of await FileSystem.ls(Dirs.CacheDir)) {
+    if (COPY_FOLDER.test(name)) await FileSystem.unlink(`${Dirs.CacheDir}/${name}`);
+  }
 }
 
 export function createBackupFiles(): BackupFiles {
   return {
     save: (name, text) => save(name, text).catch(nullIfDeclined),
     pick: () => pickText().catch(nullIfDeclined),
+    scrub,
   };
 }

@@ -48,7 +48,12 @@ export function journalCommands(
       ]);
       store.setState({ flags: DEFAULT_FLAGS });
       // The records are gone and overwritten by now, so a failed scrub is not a failed delete.
-      await Promise.allSettled([flagStorage.clear(), reminders.clear(), repository.scrub()]);
+      await Promise.allSettled([
+        flagStorage.clear(),
+        reminders.clear(),
+        repository.scrub(),
+        files.scrub?.(),
+      ]);
     },
   };
 }
