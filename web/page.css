@@ -35,3 +35,7 @@ html {
 * {
   scrollbar-width: none;
 }
+
+:focus-visible {
+  outline-color: light-dark(#7a3e1d, #e5a56b);
+}

@@ -1,11 +1,12 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelect, useTastings } from '../../services/humidor/context';
 import { countTags, rankTags } from '../../shared/domain/flavors';
 import { averageRating } from '../../shared/domain/ratings';
 import type { Tasting } from '../../shared/domain/records';
 import { dotted, formatAverage, formatCount } from '../../shared/domain/words';
 import { useStack } from '../../shared/navigation';
+import { makeStyles } from '../../shared/theme/theme';
 import { Loading } from '../../shared/ui/EmptyState';
 import { byId, List } from '../../shared/ui/List';
 import { Row } from '../../shared/ui/Row';
@@ -23,12 +24,13 @@ interface SummaryProps {
 
 function Summary({ itemId, tastings }: SummaryProps): ReactElement {
   const navigation = useStack();
+  const styles = useStyles();
   const average = averageRating(tastings);
   const usual = rankTags(countTags(tastings)).slice(0, USUAL_TAGS);
   return (
     <View style={styles.summary}>
       <Row wrap spread>
-        <Row wrap baseline>
+        <Row wrap baseline style={styles.heading}>
           <Text variant="name" role="heading" aria-level={2}>
             Tastings
           </Text>
@@ -85,4 +87,7 @@ export const ItemTastings = memo(({ itemId, header }: Props): ReactElement => {
   );
 });
 
-const styles = StyleSheet.create({ summary: { marginBottom: 12 } });
+const useStyles = makeStyles(({ textScale }) => ({
+  summary: { marginBottom: 12 },
+  heading: { flexGrow: 1, flexBasis: 120 * textScale },
+}));

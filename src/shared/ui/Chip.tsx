@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
 const MARK = 14;
+const MARK_GAP = 2;
 
 interface Props extends Pick<TouchProps, 'role' | 'style' | 'aria-label'> {
   label: string;
@@ -13,13 +14,23 @@ interface Props extends Pick<TouchProps, 'role' | 'style' | 'aria-label'> {
   /** Left out for a chip that acts instead of being chosen. */
   selected?: boolean;
   mark?: IconName;
+  /** For a chip whose width is set by a grid. */
+  snug?: boolean;
 }
 
 /** Keeps room for its mark, so that choosing one never moves its neighbors. */
-export function Chip({ label, selected, mark = 'check', style, ...props }: Props): ReactElement {
+export function Chip({
+  label,
+  selected,
+  mark = 'check',
+  snug,
+  style,
+  ...props
+}: Props): ReactElement {
   const styles = useStyles();
   const { colors, textScale } = useTheme();
   const restingInk = selected === undefined ? 'primary' : 'text';
+  const paddingHorizontal = (snug ? 4 : 8) + (selected ? 0 : (MARK * textScale + MARK_GAP) / 2);
   return (
     <Touch
       aria-label={label}
@@ -27,7 +38,7 @@ export function Chip({ label, selected, mark = 'check', style, ...props }: Props
       {...props}
       style={[styles.target, style]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, { paddingHorizontal }, selected && styles.selected]}>
         {selected && <Icon name={mark} size={MARK * textScale} color={colors.onPrimary} />}
         <Text variant="detail" ink={selected ? 'onPrimary' : restingInk} numberOfLines={1}>
           {label}
@@ -68,15 +79,14 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: 5 + (MARK * textScale) / 2,
+    gap: MARK_GAP,
     paddingVertical: 4,
     borderRadius: RADIUS.field,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  selected: { paddingHorizontal: 4, borderColor: colors.primary, backgroundColor: colors.primary },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -EDGE },
-  chips: { gap: 8, paddingHorizontal: EDGE },
+  chips: { gap: 6, paddingHorizontal: EDGE },
 }));

@@ -30,6 +30,6 @@ export function Row({ gap = 8, spread, wrap, baseline, style, ...props }: Props)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   spread: { justifyContent: 'space-between' },
-  wrap: { flexWrap: 'wrap', rowGap: 4 },
+  wrap: { flexWrap: 'wrap', alignContent: 'center', rowGap: 4 },
   baseline: { alignItems: 'baseline', rowGap: 0 },
 });

@@ -1,9 +1,10 @@
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useHumidor, useItem, useToday } from '../../../services/humidor/context';
 import { formatDay, timeBetween } from '../../../shared/domain/days';
 import { STAGES, type Day, type Item, type Stage } from '../../../shared/domain/records';
 import { brandAndLine } from '../../../shared/domain/words';
+import { makeStyles } from '../../../shared/theme/theme';
 import { Card, Divider } from '../../../shared/ui/Card';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { Row } from '../../../shared/ui/Row';
@@ -34,7 +35,7 @@ function StageControl({ item }: { item: Item }): ReactElement {
 
 function TimeInHumidor({ since }: { since: Day }): ReactElement {
   return (
-    <View accessible style={styles.time}>
+    <View accessible style={useStyles().time}>
       <Text variant="strong">{timeBetween(since, useToday())}</Text>
       <Text variant="detail" ink="muted">
         since {formatDay(since)}
@@ -51,6 +52,7 @@ export interface OverviewProps {
 
 /** All of the detail screen that stands above the tastings. */
 export function Overview({ itemId, Check }: OverviewProps): ReactElement | null {
+  const styles = useStyles();
   const item = useItem(itemId);
   if (!item) return null;
   const maker = brandAndLine(item);
@@ -90,7 +92,8 @@ export function Overview({ itemId, Check }: OverviewProps): ReactElement | null 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ textScale }) => ({
   head: { gap: 12, marginBottom: 12 },
-  time: { maxWidth: '100%' },
-});
+  // On a narrow screen it wraps, and leaves the stepper its place.
+  time: { flexGrow: 1, flexBasis: 104 * textScale, maxWidth: '100%' },
+}));

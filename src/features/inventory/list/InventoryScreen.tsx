@@ -112,9 +112,10 @@ export function InventoryScreen(): ReactElement {
               humidor.clearReminded();
             }}
           />
+          <Button label="Add item" kind="quiet" onPress={addItem} />
         </EmptyState>
       )}
-      {addButton}
+      {shown.length > 0 && addButton}
     </Screen>
   );
 }

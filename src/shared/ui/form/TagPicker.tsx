@@ -34,6 +34,7 @@ export function TagPicker({ value, onChange }: Props): ReactElement {
               <Chip
                 key={tag}
                 role="checkbox"
+                snug
                 label={tag}
                 selected={value.includes(tag)}
                 onPress={() => toggle(tag)}
