@@ -1,0 +1,25 @@
+import type { BrowserContext, BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+export function launchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH to it.');
+  // No name resolves, so Chromium's own services reach nothing either.
+  return { executablePath, args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'] };
+}
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  permissions: ['notifications'],
+} satisfies BrowserContextOptions;
+
+export async function denyNotifications(context: BrowserContext): Promise<void> {
+  // Chromium denies whatever a grant leaves out.
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+}

@@ -1,0 +1,58 @@
+import type { Locator, Page } from '@playwright/test';
+import { writeBackup } from '../../src/services/backup/format';
+import type { Journal } from '../../src/shared/domain/records';
+import { databaseIdle } from './database';
+
+/** A string must match in full. */
+export type Words = string | RegExp;
+
+export const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'switch', 'tab'] as const;
+
+/** Works the app as a collector does: by what the screen shows and a screen reader says. */
+export interface Hands {
+  control(name: Words): Locator;
+  field(label: string): Locator;
+  text(words: Words): Locator;
+  tap(...names: Words[]): Promise<void>;
+  type(values: Record<string, string>): Promise<void>;
+  see(words: Words): Promise<void>;
+  pickBackup(text: string): Promise<void>;
+  /** Restores the journal from Settings, and comes back to Inventory. */
+  restore(journal: Journal): Promise<void>;
+}
+
+/** The page's context must be under `watchDatabase`. */
+export function handsOn(page: Page): Hands {
+  const hands: Hands = {
+    control: name =>
+      CONTROL_ROLES.map(role => page.getByRole(role, { name, exact: true })).reduce((a, b) =>
+        a.or(b),
+      ),
+    field: label => page.getByRole('textbox', { name: label, exact: true }),
+    text: words => page.getByText(words, { exact: true }).filter({ visible: true }),
+    async tap(...names) {
+      for (const name of names) {
+        await hands.control(name).first().click();
+        await databaseIdle(page);
+      }
+    },
+    async type(values) {
+      for (const [label, value] of Object.entries(values)) await hands.field(label).fill(value);
+    },
+    see: words => hands.text(words).first().waitFor(),
+    async pickBackup(text) {
+      const choosing = page.waitForEvent('filechooser');
+      await hands.tap('Restore a backup');
+      const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+      await (await choosing).setFiles(file);
+    },
+    async restore(journal) {
+      await hands.tap('Settings');
+      await hands.pickBackup(writeBackup(journal, 0));
+      await hands.tap('Replace');
+      await hands.see('Backup restored');
+      await hands.tap('Inventory');
+    },
+  };
+  return hands;
+}

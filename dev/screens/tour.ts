@@ -1,0 +1,243 @@
+import type { Page } from '@playwright/test';
+import { writeBackup } from '../../src/services/backup/format';
+import { denyNotifications } from '../browser/chromium';
+import { failWrites, sql, watchDatabase } from '../browser/database';
+import { handsOn, type Hands } from '../browser/hands';
+import { FAVORITE, sampleJournal } from '../sample/collection';
+import { extremeJournal } from '../sample/extremes';
+
+const NOW = Date.UTC(2027, 0, 7, 19);
+const SAMPLE = sampleJournal('small', 7, NOW);
+
+interface Guide extends Hands {
+  page: Page;
+  /** Called with the screen in the named state. */
+  stop(name: string): Promise<void>;
+  /** Scrolls what is under the thumb by so many points, or to its end. */
+  scroll(points?: number): Promise<void>;
+}
+
+async function empty({ tap, type, see, stop, scroll }: Guide): Promise<void> {
+  await see('Your humidor is empty');
+  await stop('inventory');
+  for (const tab of ['Timeline', 'Insights', 'Settings']) {
+    await tap(tab);
+    await stop(tab.toLowerCase());
+  }
+  await tap('Inventory', 'Add item');
+  await stop('item-form');
+  await type({ 'Production year': '19', Quantity: '2.5', 'Humidity %': '120' });
+  await tap('Save');
+  await see('Enter a name');
+  await stop('item-form-errors');
+  await tap('Cancel');
+  await stop('discard');
+  await tap('Keep editing');
+  await type({ Name: 'A gift', 'Production year': '', Quantity: '1', 'Humidity %': '' });
+  await scroll();
+  await stop('item-form-end');
+  await tap('Save');
+  await see('No readings yet');
+  await stop('detail');
+  await tap('Compare years');
+  await stop('compare');
+  await tap('Back', 'Add tasting');
+  await stop('tasting-form');
+  await tap('Take one from the humidor', 'Save');
+  await see('That was the last one');
+  await stop('offer');
+  await tap('Mark Finished', 'Aging');
+  await stop('move-back');
+  await tap('Keep Finished', 'Back');
+  await stop('one-item');
+}
+
+async function core({ page, tap, type, see, stop, scroll, restore }: Guide): Promise<void> {
+  await restore(SAMPLE);
+  await tap('Settings', '30 days', 'Aging reminders');
+  await see(/Next check/);
+  await page.reload();
+  await see('Check due');
+  await stop('inventory');
+  await scroll();
+  await stop('inventory-end');
+  await tap(/^Due /);
+  await stop('due');
+  await tap(/^All /, 'Sort');
+  await stop('sort');
+  await tap('Name');
+  await type({ Search: 'zzz' });
+  await stop('no-match');
+  await tap('Show all items', /Check due$/);
+  await stop('detail-due');
+  await tap('Log humidity');
+  await stop('humidity');
+  await type({ 'Humidity %': '69.55' });
+  await tap('Save');
+  await stop('humidity-error');
+  await tap('Cancel', 'Back', 'Add item');
+  const [{ brand, line }] = SAMPLE.items.filter(item => item.line && item.factory && item.country);
+  await type({ Name: 'Toro Grande', Brand: `${brand}`, Line: `${line}`, Wrapper: 'ma' });
+  await stop('item-form');
+  await tap('Cancel', 'Discard');
+  await type({ Search: FAVORITE });
+  await tap(new RegExp(`^${FAVORITE}`));
+  await stop('detail');
+  await scroll(620);
+  await stop('journal');
+  await tap('All readings');
+  await stop('readings');
+  await tap(/^Delete the /);
+  await stop('delete-reading');
+  await tap('Cancel', 'Back', 'Delete');
+  await stop('delete-item');
+  await tap('Cancel', 'Add tasting', '4 stars', 'Medium', 'Cocoa', 'Coffee', 'Cedar');
+  await type({ Notes: 'Espresso up front now, cedar on the finish.' });
+  await tap('Take one from the humidor');
+  await scroll();
+  await stop('tasting-form-end');
+  await scroll(-9999);
+  await stop('tasting-form');
+  await type({ Date: '2001-05-05' });
+  await stop('tasting-date-warning');
+  await page.reload();
+  await see('Resume your tasting?');
+  await stop('resume');
+}
+
+async function plain({ page, tap, see, stop, scroll, ...hands }: Guide): Promise<void> {
+  await hands.restore(SAMPLE);
+  await stop('toast');
+  await page.reload();
+  await tap(new RegExp(`^${FAVORITE}`), 'Compare years');
+  await stop('compare');
+  await tap('Back', 'Back', 'Timeline');
+  await stop('timeline');
+  await tap(/ stars,/);
+  await stop('edit-tasting');
+  await tap('Delete');
+  await stop('delete-tasting');
+  await tap('Cancel', 'Cancel', 'Insights');
+  await stop('insights');
+  await scroll();
+  await stop('insights-end');
+  await tap('Settings', 'Aging reminders');
+  await see(/Next check/);
+  await stop('settings');
+  await hands.pickBackup(writeBackup(SAMPLE, NOW));
+  await see('Restore this backup?');
+  await stop('restore');
+  await tap('Cancel', 'Delete all data');
+  await stop('delete-all');
+  await tap('Delete');
+  await stop('delete-all-again');
+  await page.evaluate('Worker.prototype.postMessage = () => {}; 0');
+  await tap('Delete all data');
+  await stop('progress');
+}
+
+async function long({ page, tap, type, see, stop, scroll, restore }: Guide): Promise<void> {
+  await restore(extremeJournal(NOW));
+  await tap('Settings', 'Aging reminders');
+  await see(/Next check/);
+  await page.reload();
+  await see('Check due');
+  await stop('inventory');
+  for (const tab of ['Timeline', 'Insights', 'Settings']) {
+    await tap(tab);
+    await stop(tab.toLowerCase());
+  }
+  await tap('Inventory', /^Gran Reserva/);
+  await stop('detail');
+  await scroll(700);
+  await stop('detail-storage');
+  await tap('Compare years');
+  await stop('compare');
+  await tap('Back', 'Edit');
+  await stop('item-form');
+  await tap('Cancel', 'Delete');
+  await stop('delete-item');
+  await tap('Cancel', 'Add tasting', 'Same tags');
+  await stop('tasting-form');
+  await type({ Notes: 'Too much to say. '.repeat(120) });
+  await tap('Save');
+  await see(/^Too long/);
+  await stop('notes-error');
+}
+
+async function faults({ page, tap, type, see, stop, ...hands }: Guide): Promise<void> {
+  await hands.restore(SAMPLE);
+  await denyNotifications(page.context());
+  await page.reload();
+  await tap('Settings', 'Aging reminders');
+  await see("Slowleaf can't send reminders");
+  await stop('permission');
+  await tap('Open settings');
+  await stop('system-settings');
+  await tap('OK');
+  await hands.pickBackup(writeBackup(SAMPLE, NOW).slice(0, 900));
+  await see("Couldn't restore");
+  await stop('bad-backup');
+  await failWrites(page, true);
+  await tap('OK', 'Inventory', new RegExp(`^${FAVORITE}`), 'Log humidity');
+  await type({ 'Humidity %': '70' });
+  await tap('Save');
+  await see("Couldn't save");
+  await stop('sheet-not-saved');
+  await tap('Cancel', 'Add tasting', '4 stars', 'Save');
+  await see("Couldn't save");
+  await stop('form-not-saved');
+  await failWrites(page, false);
+
+  await sql(page, "UPDATE item SET stage = 'Unheard of'");
+  await page.reload();
+  await see('Something went wrong');
+  await stop('crash');
+  await sql(page, 'DROP TABLE settings');
+  await page.reload();
+  await see('Your journal is damaged');
+  await stop('damaged');
+  await hands.pickBackup(writeBackup(SAMPLE, NOW));
+  await tap('Replace');
+  await see('Backup restored');
+  await sql(page, 'PRAGMA user_version = 99');
+  await page.reload();
+  await see('Update Slowleaf to go on');
+  await stop('newer');
+  await page.addInitScript('navigator.locks.request = async () => { throw new Error() }');
+  await page.reload();
+  await see("Couldn't open your journal");
+  await stop('unavailable');
+}
+
+/** Together they pass every screen, dialog and state. */
+export const TOURS = { empty, core, plain, long, faults };
+
+/** Takes one tour on a fresh install. */
+export async function takeTour(
+  tour: (guide: Guide) => Promise<void>,
+  page: Page,
+  { url, textScale }: { url: string; textScale: number },
+  onStop: (name: string) => Promise<void>,
+): Promise<void> {
+  const settle = (): Promise<void> => page.waitForTimeout(250);
+  await watchDatabase(page.context());
+  await page.clock.setSystemTime(NOW);
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  page.on('dialog', leaving => leaving.accept());
+  await page.goto(url);
+  await tour({
+    ...handsOn(page),
+    page,
+    stop: name => settle().then(() => onStop(name)),
+    async scroll(points) {
+      await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 360);
+      // A list learns its true length only as its rows are drawn.
+      for (const step of points ? [points] : [99_999, 99_999]) {
+        await page.mouse.wheel(0, step);
+        await settle();
+      }
+    },
+  });
+}
