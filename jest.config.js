@@ -1,12 +1,19 @@
 /** These ship their source, or ES modules. */
 const UNTRANSPILED = ['@?react-native', '@react-navigation', '@notifee', '@shopify/flash-list'];
 
-module.exports = {
+const project = (platform, tests) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  testMatch: [`<rootDir>/${tests}/*.test.{ts,tsx}`],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
-  setupFiles: ['./test/setup/libraries.ts'],
+  setupFiles: ['./test/setup/libraries.ts', '@shopify/flash-list/jestSetup'],
+});
+
+module.exports = {
+  // The screens also run on each library's Android code.
+  projects: [project('ios', 'test/**'), project('android', 'test/screens')],
   // The first test of a file also pays for compiling React Native.
   testTimeout: 120_000,
 };

@@ -1,0 +1,21 @@
+import { acceptance } from './acceptance';
+import { data } from './data';
+import { drafts } from './drafts';
+import { inventory } from './inventory';
+import { itemForm } from './itemForm';
+import { mainJob } from './mainJob';
+import { overviews } from './overviews';
+import { reminders } from './reminders';
+import { tastings } from './tastings';
+
+export const SCENARIOS = {
+  'Acceptance checks': acceptance,
+  'The main job': mainJob,
+  Inventory: inventory,
+  'The item form': itemForm,
+  Tastings: tastings,
+  Drafts: drafts,
+  Reminders: reminders,
+  'Timeline, Compare years and Insights': overviews,
+  'Backup and deletion': data,
+};

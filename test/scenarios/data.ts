@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { anItem, aReading, aTasting } from '../records';
+import { CARDS, DAY, NOW, type Scenarios } from './user';
+
+const journal = () => ({
+  items: [anItem({ id: 'item', humidityPct: 69, stageChangedAt: NOW })],
+  readings: [aReading()],
+  tastings: [aTasting({ notes: 'Crème brûlée\n"at last" 🙂' }), aTasting({ flavorTags: ['Hay'] })],
+});
+const records = (backup: string) => backup.slice(backup.indexOf('"items"'));
+
+export const data: Scenarios = {
+  async 'Delete all data asks twice, and also resets reminders'(user) {
+    await user.start(journal());
+    await user.tap('Settings', '30 days', 'Aging reminders');
+    await user.see('Your data stays on this device.', /^Version \d+\.\d+\.\d+$/);
+    await user.tap('Delete all data');
+    await user.see(/^This deletes 1 item, 2 tastings and 1 reading/);
+    await user.tap('Delete', 'Keep my data');
+    await user.see('Next check: Feb 6, Reserva 52');
+    await user.tap('Delete all data', 'Delete', 'Delete all data');
+    await user.see('All data deleted');
+    await user.seeChosen('60 days');
+    await user.passTime(31 * DAY);
+    await user.seeNotifications();
+    await user.restart();
+    await user.see('Your humidor is empty');
+  },
+
+  async 'a backup brings back what was deleted, and its reminders'(user) {
+    await user.start(journal());
+    await user.tap('Settings');
+    const backup = await user.saveBackup();
+    await user.tap('Delete all data', 'Delete', 'Delete all data');
+    await user.see('All data deleted');
+    await user.tap('Aging reminders');
+    await user.pickBackup(`\ufeff${backup.replace(/\n/g, '\r\n')}`);
+    await user.see(/^It holds 1 item, 2 tastings and 1 reading\. Your humidor is empty/);
+    await user.tap('Replace');
+    await user.see('Backup restored');
+    assert.equal(records(await user.saveBackup()), records(backup));
+    await user.passTime(60 * DAY);
+    await user.seeNotifications('Reserva 52: Due for a check.');
+  },
+
+  async 'a bad file, a change of mind or a failed write leaves the journal as it was'(user) {
+    await user.start(journal());
+    await user.tap('Settings');
+    const other = (await user.saveBackup()).replace('Reserva 52', 'Corona');
+    await user.pickBackup(other.slice(0, -40));
+    await user.see("Couldn't restore", /cut off.*Nothing was changed\.$/);
+    await user.tap('OK');
+    await user.pickBackup(other);
+    await user.see(/will replace the 1 item, 2 tastings and 1 reading on this device/);
+    await user.tap('Cancel');
+    await user.failWrites(true);
+    await user.pickBackup(other);
+    await user.tap('Replace');
+    await user.see("Couldn't save");
+    await user.restart();
+    await user.seeList(CARDS, ['Reserva 52']);
+  },
+};
