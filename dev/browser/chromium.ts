@@ -1,4 +1,4 @@
-import type { BrowserContext, BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { BrowserContext, BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
 import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
@@ -22,4 +22,10 @@ export async function denyNotifications(context: BrowserContext): Promise<void> 
   // Chromium denies whatever a grant leaves out.
   await context.clearPermissions();
   await context.grantPermissions([]);
+}
+
+/** Sets the browser's own font size, before the page loads. */
+export async function enlargeText(page: Page, scale: number): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { writeBackup } from '../../src/services/backup/format';
-import { denyNotifications } from '../browser/chromium';
+import { denyNotifications, enlargeText } from '../browser/chromium';
 import { failWrites, sql, watchDatabase } from '../browser/database';
 import { handsOn, type Hands } from '../browser/hands';
 import { FAVORITE, sampleJournal } from '../sample/collection';
@@ -223,8 +223,7 @@ export async function takeTour(
   const settle = (): Promise<void> => page.waitForTimeout(250);
   await watchDatabase(page.context());
   await page.clock.setSystemTime(NOW);
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+  await enlargeText(page, textScale);
   page.on('dialog', leaving => leaving.accept());
   await page.goto(url);
   await tour({

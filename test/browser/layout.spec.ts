@@ -1,0 +1,101 @@
+import { expect } from '@playwright/test';
+import { sampleJournal } from '../../dev/sample/collection';
+import { extremeJournal } from '../../dev/sample/extremes';
+import { enlargeText } from '../../dev/browser/chromium';
+import { anItem } from '../records';
+import { CARDS, NOW, TIMELINE } from '../scenarios/user';
+import { test } from './fixtures';
+
+const SMALL = { width: 320, height: 568 };
+const WHOLE = { ratio: 0.99 };
+
+for (const [width, textScale] of [
+  [320, 1],
+  [390, 1],
+  [320, 2],
+]) {
+  test.describe(`at ${width} px and ${textScale}x text`, () => {
+    test.use({ viewport: { width, height: 1600 } });
+    test.beforeEach(({ page }) => enlargeText(page, textScale));
+
+    test('80 characters of name and factory push nothing off the card', async ({ user, hands }) => {
+      await user.start(extremeJournal(NOW));
+      const card = hands.control(/^Gran Reserva/);
+      for (const words of ['Dominican Republic · 2015', '999 on hand', '79.5% high']) {
+        const text = card.getByText(words, { exact: true });
+        await expect(text).toBeInViewport(WHOLE);
+        expect(await text.evaluate(own => own.scrollWidth - own.clientWidth)).toBe(0);
+      }
+    });
+
+    test('choosing tags moves none of them', async ({ user, page }) => {
+      await user.start({ items: [anItem()] });
+      await user.tap(/^Reserva/, 'Add tasting');
+      const tags = page.getByRole('checkbox');
+      const places = () =>
+        tags.evaluateAll(all => all.map(tag => tag.getBoundingClientRect().toJSON()));
+      const before = await places();
+      for (const tag of await tags.all()) await tag.dispatchEvent('click');
+      await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(20);
+      expect(await places()).toEqual(before);
+    });
+  });
+}
+
+test('Next visits every field, each in view with Save above the keyboard', async ({
+  user,
+  hands,
+  page,
+}) => {
+  await page.setViewportSize(SMALL);
+  await user.start();
+  await user.tap('Add item');
+  await page.setViewportSize({ ...SMALL, height: 300 });
+  const fields =
+    'Name,Brand,Line,Factory,Country,Production year,Wrapper,Binder,Quantity,Humidity %';
+  for (const label of fields.split(',')) {
+    await expect(hands.field(label)).toBeFocused();
+    await expect(hands.field(label)).toBeInViewport(WHOLE);
+    await expect(hands.control('Save')).toBeInViewport(WHOLE);
+    await page.keyboard.press('Enter');
+  }
+  await user.tap('Save');
+  await expect(hands.field('Name')).toBeFocused();
+  await expect(hands.text('Enter a name')).toBeInViewport(WHOLE);
+});
+
+test('the notes stay in view as the keyboard comes', async ({ user, hands, page }) => {
+  await page.setViewportSize(SMALL);
+  await user.start({ items: [anItem()] });
+  await user.tap(/^Reserva/, 'Add tasting');
+  await hands.field('Notes').click();
+  await page.setViewportSize({ ...SMALL, height: 320 });
+  await expect(hands.field('Notes')).toBeInViewport(WHOLE);
+  await expect(hands.control('Take one from the humidor')).toBeInViewport(WHOLE);
+});
+
+for (const [tab, row, way] of [
+  ['Inventory', CARDS, ['Increase quantity', 'Decrease quantity', 'Back']],
+  ['Timeline', TIMELINE, ['Mild', 'Save']],
+]) {
+  test(`${tab} keeps its place after a change`, async ({ user, hands, page }) => {
+    await user.start(sampleJournal('large', 1, NOW));
+    await user.tap(/^Aging \d/, tab);
+    const [first] = (await user.look()).labels.filter(label => row.test(label));
+    await page.mouse.move(200, 400);
+    await page.mouse.wheel(0, 5000);
+    await user.seeNo(first);
+    const middle = hands.control((await user.look()).labels.filter(label => row.test(label))[4]);
+    await middle.hover();
+    const place = await middle.boundingBox();
+    await middle.click();
+    await user.tap(...way);
+    await expect.poll(() => middle.boundingBox()).toEqual(place);
+  });
+}
+
+test('on a wide window the app is a phone-width column', async ({ user, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await user.start();
+  expect(await page.getByRole('main').boundingBox()).toMatchObject({ x: 400, width: 480 });
+});

@@ -1,0 +1,53 @@
+import { FAVORITE, sampleJournal } from '../../dev/sample/collection';
+import * as textModule from '../../src/shared/ui/Text';
+import { CARDS, fits, JOURNAL, NOW } from '../scenarios/user';
+import { standIns } from './devices';
+import { userOn } from './host';
+
+// Speed is guarded by counts. Nearly everything that draws has a Text in it, so those are counted.
+const drawText = jest.spyOn(textModule, 'Text');
+
+async function textsDrawnBy(action: () => Promise<void>) {
+  drawText.mockClear();
+  await action();
+  return drawText.mock.calls.length;
+}
+
+const OPEN_FAVORITE = new RegExp(`^${FAVORITE}`);
+let user;
+
+beforeEach(async () => {
+  user = userOn(await standIns());
+  await user.start(sampleJournal('large', 1, NOW));
+});
+
+test.each([
+  ['500 items', [], CARDS],
+  ['5,000 tastings', ['Timeline'], /, [A-Z][a-z]{2} \d+, \d{4}/],
+  ["an item's 500 tastings", [OPEN_FAVORITE], JOURNAL],
+  ['1,000 readings', [OPEN_FAVORITE, 'All readings'], /^Delete the /],
+  ['an expanded category', ['Insights', /^Show all/], /match$/],
+])('of %s, only a screenful is drawn', async (_, taps, row) => {
+  await user.tap(...taps);
+  const rows = (await user.look()).labels.filter(fits(row));
+  expect(rows.length).toBeGreaterThan(3);
+  expect(rows.length).toBeLessThan(20);
+});
+
+test.each([
+  ['a letter of a name', ['Add item'], { Name: 'T' }, { Name: 'To' }, 1],
+  ['a letter of a note', [OPEN_FAVORITE, 'Add tasting'], { Notes: 'E' }, { Notes: 'Es' }, 1],
+  ['a letter of a search that finds the same', [], { Search: 'robu' }, { Search: 'robus' }, 6],
+])('%s draws little again', async (_, taps, before, after, most) => {
+  await user.tap(...taps);
+  await user.type(before);
+  const drawn = await textsDrawnBy(() => user.type(after));
+  expect(drawn).toBeGreaterThan(0);
+  expect(drawn).toBeLessThanOrEqual(most);
+});
+
+test('the stepper draws neither the tastings nor a covered screen again', async () => {
+  await user.tap('Timeline', 'Insights', 'Inventory', OPEN_FAVORITE);
+  expect(await textsDrawnBy(() => user.tap('Increase quantity'))).toBeLessThanOrEqual(30);
+  await user.see('49 on hand');
+});
