@@ -11,7 +11,7 @@ export function extremeJournal(now: Instant): Journal {
   const year = new Date(now).getFullYear();
   const wordy: Item = {
     ...items[0],
-    name: longest('Gran Reserva'),
+    name: longest('Doble Corona'),
     brand: longest('Hijos de Valle Hondo'),
     line: longest('Serie Oscura'),
     factory: longest('Fábrica de Tabacos'),

@@ -147,7 +147,7 @@ async function long({ page, tap, type, see, stop, scroll, restore }: Guide): Pro
     await tap(tab);
     await stop(tab.toLowerCase());
   }
-  await tap('Inventory', /^Gran Reserva/);
+  await tap('Inventory', /^Doble Corona/);
   await stop('detail');
   await scroll(700);
   await stop('detail-storage');

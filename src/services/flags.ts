@@ -24,8 +24,8 @@ const storedFlags = z.object({
   takeOne: z.boolean().catch(DEFAULT_FLAGS.takeOne),
 });
 
-export function createFlagStorage(name: string = 'slowleaf-flags'): FlagStorage {
-  const storage = createAsyncStorage(name);
+export function createFlagStorage(): FlagStorage {
+  const storage = createAsyncStorage('slowleaf-flags');
   return {
     read: () =>
       storage

@@ -5,7 +5,6 @@ import { userOf, type User } from '../scenarios/user';
 import { browserHost } from './host';
 
 export const test = base.extend<{ user: User; hands: Hands }, { url: string }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
   url: [({}, provide) => whileServed(provide), { scope: 'worker' }],
 
   /** Every test fails on an uncaught error, or on a request to another origin. */

@@ -20,7 +20,7 @@ for (const [width, textScale] of [
 
     test('80 characters of name and factory push nothing off the card', async ({ user, hands }) => {
       await user.start(extremeJournal(NOW));
-      const card = hands.control(/^Gran Reserva/);
+      const card = hands.control(/^Doble Corona/);
       for (const words of ['Dominican Republic · 2015', '999 on hand', '79.5% high']) {
         const text = card.getByText(words, { exact: true });
         await expect(text).toBeInViewport(WHOLE);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-export const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
+const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
 
 const isHidden = ({ props }) => props['aria-hidden'] || props.accessibilityElementsHidden;
 const textOf = node =>

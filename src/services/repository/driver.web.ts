@@ -5,19 +5,19 @@ import type { WorkerAnswer, WorkerCalls, WorkerRequest } from './sqlite.worker';
 const LOCK_PATIENCE = 1500;
 
 /** Only one page can have the files open. The lock is held for as long as this one lives. */
-function claim(name: string): Promise<void> {
+function claim(): Promise<void> {
   return new Promise((resolve, reject) => {
     const hold = (): Promise<never> => new Promise(() => resolve());
     navigator.locks
-      .request(name, { signal: AbortSignal.timeout(LOCK_PATIENCE) }, hold)
+      .request('slowleaf', { signal: AbortSignal.timeout(LOCK_PATIENCE) }, hold)
       .catch((error: Error) =>
         reject(error.name === 'TimeoutError' ? new StorageError('inUse', error.message) : error),
       );
   });
 }
 
-/** SQLite in a worker, on the browser's private file system. Each `folder` is a journal apart. */
-export function createDriver(folder: string = 'slowleaf'): Driver {
+/** SQLite in a worker, on the browser's private file system. */
+export function createDriver(): Driver {
   const waiting = new Map<number, (answer: WorkerAnswer) => void>();
   let lastId = 0;
   let claimed = false;
@@ -41,12 +41,12 @@ export function createDriver(folder: string = 'slowleaf'): Driver {
     ...args: Parameters<WorkerCalls[Name]>
   ): Promise<Awaited<ReturnType<WorkerCalls[Name]>>> {
     if (!claimed) {
-      await claim(folder);
+      await claim();
       claimed = true;
       // Asks the browser not to clear the journal when the disk runs low. It is free to decline.
       navigator.storage.persist().catch(() => undefined);
     }
-    const request: WorkerRequest = { id: ++lastId, folder, call, args };
+    const request: WorkerRequest = { id: ++lastId, call, args };
     const answer = await new Promise<WorkerAnswer>(resolve => {
       waiting.set(request.id, resolve);
       worker ??= startWorker();

@@ -11,7 +11,6 @@ export interface WorkerCalls {
 
 export interface WorkerRequest {
   id: number;
-  folder: string;
   call: keyof WorkerCalls;
   args: unknown[];
 }
@@ -24,9 +23,9 @@ const SPARE_FILES = 4;
 const sqlite = loadSqlite();
 const databases = new Map<string, Database>();
 
-async function openPool(folder: string): Promise<SAHPoolUtil> {
+async function openPool(): Promise<SAHPoolUtil> {
   const options = {
-    name: folder,
+    name: 'slowleaf',
     forceReinitIfPreviouslyFailed: true,
     // Without this the library deletes every file in the pool when one of them will not open.
     preserveOnInitFailure: true,
@@ -57,9 +56,9 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
   };
 }
 
-async function answer({ id, folder, call, args }: WorkerRequest): Promise<WorkerAnswer> {
+async function answer({ id, call, args }: WorkerRequest): Promise<WorkerAnswer> {
   try {
-    const calls = callsOn(await openPool(folder));
+    const calls = callsOn(await openPool());
     return { id, result: await Reflect.apply(calls[call], calls, args) };
   } catch (error) {
     return { id, error: String(error) };

@@ -7,7 +7,7 @@ import { storableText } from './text';
 // From what people type to what is stored, with the limits that depend on today.
 
 type Chosen = 'stage' | 'strength' | 'flavorTags';
-export type TypedItemField = Exclude<keyof ItemFields, Chosen>;
+type TypedItemField = Exclude<keyof ItemFields, Chosen>;
 export type ItemInput = Record<TypedItemField, string> & Pick<ItemFields, Chosen>;
 
 // Number pads set to Arabic or Persian type those scripts' digits; each row starts at a multiple of 16.

@@ -1,5 +1,5 @@
 /** A badge's ground, and the text on it. */
-export interface Tone {
+interface Tone {
   fill: string;
   ink: string;
 }

@@ -20,6 +20,8 @@ export interface Theme {
   textScale: number;
   /** The column's width. */
   width: number;
+  /** Labels that share a line must be smaller or fewer. */
+  narrow: boolean;
   /** Text is so large for the screen that things side by side must stack. */
   crowded: boolean;
 }
@@ -31,6 +33,7 @@ export function createTheme(dark: boolean, textScale: number, width: number): Th
     type: typeScale(SYSTEM_SCALES_TEXT ? 1 : textScale),
     textScale,
     width,
+    narrow: width / textScale < 360,
     crowded: width / textScale < 310,
   };
 }

@@ -72,7 +72,7 @@ export function ChipStrip({ label, role, children }: StripProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, textScale }) => ({
+const useStyles = makeStyles(({ colors }) => ({
   target: { minHeight: TOUCH, minWidth: TOUCH, paddingVertical: 4 },
   chip: {
     flexGrow: 1,

@@ -17,12 +17,14 @@ interface Props extends Notice {
 
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, crowded } = useTheme();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.middle}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={52} color={colors.primary} />
-      </View>
+      {!crowded && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={52} color={colors.primary} />
+        </View>
+      )}
       <Text variant="headline" role="heading" aria-level={2} style={styles.words}>
         {title}
       </Text>
@@ -42,7 +44,7 @@ export function Loading(): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, padding: EDGE },
   disc: {
     width: 104,
@@ -52,6 +54,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.primaryContainer,
   },
-  words: { flexShrink: 0, maxWidth: '100%', textAlign: 'center' },
+  words: { flexShrink: 0, width: '100%', maxWidth: 320 * textScale, textAlign: 'center' },
   actions: { gap: 8, marginTop: 8, maxWidth: '100%' },
 }));

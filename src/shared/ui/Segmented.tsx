@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, TOUCH, useTheme } from '../theme/theme';
+import type { TextVariant } from '../theme/type';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -24,7 +25,9 @@ export function Segmented<T extends string | number>({
   labelOf = String,
 }: Props<T>): ReactElement {
   const styles = useStyles();
-  const { colors, textScale, crowded } = useTheme();
+  const { colors, textScale, narrow, crowded } = useTheme();
+  const [plain, bold]: TextVariant[] =
+    narrow && !crowded ? ['detail', 'detailStrong'] : ['body', 'strong'];
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, index) => {
@@ -41,7 +44,7 @@ export function Segmented<T extends string | number>({
             style={[styles.segment, share, index > 0 && styles.parted, chosen && styles.chosen]}
           >
             {chosen && <Icon name="check" size={16 * textScale} color={colors.text} />}
-            <Text variant={chosen ? 'strong' : 'body'}>{text}</Text>
+            <Text variant={chosen ? bold : plain}>{text}</Text>
           </Touch>
         );
       })}

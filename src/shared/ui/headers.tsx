@@ -50,7 +50,7 @@ export function TopBar({ exit = 'Back', title, subtitle, children }: BarProps): 
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="detail" ink="muted" numberOfLines={1}>
+          <Text variant="detail" ink="muted" numberOfLines={1} style={styles.subtitle}>
             {subtitle}
           </Text>
         )}
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
   tabTitle: { paddingHorizontal: EDGE, paddingTop: 16, paddingBottom: 8 },
   bar: { minHeight: 56, paddingHorizontal: 4, paddingTop: 8, paddingBottom: 4 },
   barTitle: { flex: 1 },
+  subtitle: { marginRight: 12 },
 });

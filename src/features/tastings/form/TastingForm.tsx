@@ -33,7 +33,7 @@ interface Props {
 function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactElement {
   const humidor = useHumidor();
   const navigation = useStack();
-  const { crowded } = useTheme();
+  const { narrow, crowded } = useTheme();
   const { attempt, confirm } = useFeedback();
   const [{ edited, unchanged, start }] = useState(() =>
     opening(humidor.store.getState(), identity, humidor.today()),
@@ -80,6 +80,7 @@ function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactEle
   const draft = useDraft(identity, form, unchanged);
 
   const date = <DateChip form={form} />;
+  const dateFitsInBar = !(edited ? narrow : crowded);
   const footer = (
     <>
       {draft.failing && (
@@ -95,11 +96,11 @@ function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactEle
         {edited && (
           <IconButton label="Delete" icon="trash-can-outline" onPress={() => remove(edited)} />
         )}
-        {!crowded && date}
+        {dateFitsInBar && date}
       </TopBar>
       <DateRemark control={form.control} purchaseDate={item.purchaseDate} />
       <FormScroll>
-        {crowded && date}
+        {!dateFitsInBar && date}
         <TastingFields control={form.control} previous={previous} />
       </FormScroll>
       <LeaveGuard

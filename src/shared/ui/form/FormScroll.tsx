@@ -18,7 +18,7 @@ interface Span {
 }
 
 /** The nearest scroll position that shows the row, or its top if it is too tall. */
-export function offsetToShow(row: Span, view: Span): number {
+function offsetToShow(row: Span, view: Span): number {
   const showingBottom = row.top + row.height + MARGIN - view.height;
   return Math.max(0, Math.min(Math.max(view.top, showingBottom), row.top - MARGIN));
 }
