@@ -7,6 +7,7 @@ module.exports = {
     'react-native/no-color-literals': 'error',
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: ['test/**'],
