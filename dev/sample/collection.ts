@@ -20,12 +20,13 @@ const DAY = 86_400_000;
 const TEN_YEARS = 3652;
 
 /** `favorite` is the part of the history that belongs to one much-tasted item. */
-export const SIZES = {
+const SIZES = {
   small: { items: 20, tastings: 50, favorite: { tastings: 10, readings: 10 } },
   large: { items: 500, tastings: 5000, favorite: { tastings: 500, readings: 1000 } },
   tenfold: { items: 5000, tastings: 50_000, favorite: { tastings: 500, readings: 1000 } },
 };
 export type Size = keyof typeof SIZES;
+export const SIZE_NAMES = Object.keys(SIZES) as Size[];
 
 /** The name of that item, which no other has. */
 export const FAVORITE = 'Abuelo No. 1';
