@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { launchOptions, PHONE } from '../browser/chromium';
 import { whileServed } from '../browser/server';
-import { takeTour, TOURS } from './tour';
+import { takeTour } from './guide';
+import { TOURS } from './tours';
 
 const FOLDER = 'dist/screens';
 

@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { CONTROL_ROLES } from '../../dev/browser/hands';
-import { takeTour, TOURS } from '../../dev/screens/tour';
+import { takeTour } from '../../dev/screens/guide';
+import { TOURS } from '../../dev/screens/tours';
 import { anItem } from '../records';
 import { test } from './fixtures';
 

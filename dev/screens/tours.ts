@@ -1,21 +1,11 @@
-import type { Page } from '@playwright/test';
 import { writeBackup } from '../../src/services/backup/format';
-import { denyNotifications, enlargeText } from '../browser/chromium';
-import { failWrites, sql, watchDatabase } from '../browser/database';
-import { handsOn, type Hands } from '../browser/hands';
+import { denyNotifications } from '../browser/chromium';
+import { failWrites, sql } from '../browser/database';
 import { FAVORITE, sampleJournal } from '../sample/collection';
 import { extremeJournal } from '../sample/extremes';
+import { NOW, type Guide } from './guide';
 
-const NOW = Date.UTC(2027, 0, 7, 19);
 const SAMPLE = sampleJournal('small', 7, NOW);
-
-interface Guide extends Hands {
-  page: Page;
-  /** Called with the screen in the named state. */
-  stop(name: string): Promise<void>;
-  /** Scrolls what is under the thumb by so many points, or to its end. */
-  scroll(points?: number): Promise<void>;
-}
 
 async function empty({ tap, type, see, stop, scroll }: Guide): Promise<void> {
   await see('Your humidor is empty');
@@ -212,31 +202,3 @@ async function faults({ page, tap, type, see, stop, ...hands }: Guide): Promise<
 
 /** Together they pass every screen, dialog and state. */
 export const TOURS = { empty, core, plain, long, faults };
-
-/** Takes one tour on a fresh install. */
-export async function takeTour(
-  tour: (guide: Guide) => Promise<void>,
-  page: Page,
-  { url, textScale }: { url: string; textScale: number },
-  onStop: (name: string) => Promise<void>,
-): Promise<void> {
-  const settle = (): Promise<void> => page.waitForTimeout(250);
-  await watchDatabase(page.context());
-  await page.clock.setSystemTime(NOW);
-  await enlargeText(page, textScale);
-  page.on('dialog', leaving => leaving.accept());
-  await page.goto(url);
-  await tour({
-    ...handsOn(page),
-    page,
-    stop: name => settle().then(() => onStop(name)),
-    async scroll(points) {
-      await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 360);
-      // A list learns its true length only as its rows are drawn.
-      for (const step of points ? [points] : [99_999, 99_999]) {
-        await page.mouse.wheel(0, step);
-        await settle();
-      }
-    },
-  });
-}
