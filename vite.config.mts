@@ -8,6 +8,14 @@ const plain = ['.tsx', '.ts', '.mjs', '.js'];
 const extensions = [...plain.map(extension => `.web${extension}`), ...plain, '.json'];
 // React Native libraries ship JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+// Separate scripts compile side by side. All load at the start, since the page may then go offline.
+const groups = [
+  'zod',
+  'react-dom',
+  'react-native-web',
+  'react-navigation',
+  'react-native-vector-icons',
+].map(name => ({ name, test: new RegExp(`node_modules.@?${name}`) }));
 // A browser keeps the journal under the page's address, so the port must never drift.
 const address = { host: '127.0.0.1', port: 5173, strictPort: true };
 
@@ -26,9 +34,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: here('dist/web'),
     emptyOutDir: true,
-    // One script, so that nothing is left to load once the page is offline.
-    chunkSizeWarningLimit: 2000,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: { moduleTypes, output: { codeSplitting: { groups } } },
   },
   server: address,
   preview: address,

@@ -1,4 +1,5 @@
 import { deviceSettings } from '../src/services/device';
-import { mount } from './mount';
 
-mount(deviceSettings());
+// Made first, so that SQLite starts in its worker while the screens' script is being compiled.
+const launch = deviceSettings();
+import('./mount').then(({ mount }) => mount(launch));
