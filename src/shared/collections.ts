@@ -26,9 +26,13 @@ export function changedFields<T extends object>(before: T, after: Partial<T>): P
   return changed;
 }
 
-/** Derives a value once for each object. Records are replaced, never changed, so it stays true. */
-export function oncePer<K extends object, V>(derive: (key: K) => V): (key: K) => V {
-  const known = new WeakMap<K, V>();
+type Derive<K, V> = (key: K) => V;
+type Plain = string | number | null;
+
+function remembering<K, V>(
+  known: { get(key: K): V | undefined; set(key: K, value: V): void },
+  derive: Derive<K, V>,
+): Derive<K, V> {
   return key => {
     let value = known.get(key);
     if (value === undefined) {
@@ -37,4 +41,14 @@ export function oncePer<K extends object, V>(derive: (key: K) => V): (key: K) =>
     }
     return value;
   };
+}
+
+/** Derives a value once for each object. Records are replaced, never changed, so it stays true. */
+export function oncePer<K extends object, V>(derive: Derive<K, V>): Derive<K, V> {
+  return remembering(new WeakMap<K, V>(), derive);
+}
+
+/** Keeps every answer until the app closes, so it suits only values that many records share. */
+export function oncePerValue<V>(derive: Derive<Plain, V>): Derive<Plain, V> {
+  return remembering(new Map<Plain, V>(), derive);
 }

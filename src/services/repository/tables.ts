@@ -1,4 +1,5 @@
-import { inTagOrder, type FlavorTag } from '../../shared/domain/flavors';
+import { oncePerValue } from '../../shared/collections';
+import { inTagOrder } from '../../shared/domain/flavors';
 import type {
   Draft,
   Item,
@@ -101,13 +102,7 @@ export function toSqlValue(value: unknown): SqlValue {
 }
 
 // Thousands of records have the same few tags, so they share one list.
-const tagLists = new Map<SqlValue, FlavorTag[]>();
-
-function tagsFrom(joined: SqlValue): FlavorTag[] {
-  const tags = tagLists.get(joined) ?? inTagOrder(String(joined ?? '').split(','));
-  tagLists.set(joined, tags);
-  return tags;
-}
+const tagsFrom = oncePerValue(joined => inTagOrder(String(joined ?? '').split(',')));
 
 /** Turns a freshly read row into its record, in place. */
 export function toRecord<T>(table: Table<T>, row: Row): T {

@@ -1,4 +1,4 @@
-import { oncePer } from '../collections';
+import { oncePer, oncePerValue } from '../collections';
 import type { Item } from './records';
 import { fold, withoutPunctuation } from './text';
 
@@ -8,8 +8,8 @@ export interface Searchable {
   words: string;
 }
 
-export function searchable(fields: readonly (string | number | null)[]): Searchable {
-  const whole = fields.map(field => fold(String(field ?? ''))).join('\n');
+export function searchable(text: string): Searchable {
+  const whole = fold(text);
   return { whole, words: withoutPunctuation(whole) };
 }
 
@@ -28,9 +28,15 @@ export function matcher(query: string): (text: Searchable) => boolean {
   return text => words.every(matches => matches(text));
 }
 
-const itemText = oncePer((item: Item) =>
-  searchable([item.name, item.brand, item.line, item.factory, item.country, item.productionYear]),
-);
+// Many items share a brand, factory or country, so each of these is folded once.
+const sharedText = oncePerValue(value => searchable(String(value ?? '')));
+
+const itemText = oncePer((item: Item): Searchable => {
+  const shared = [item.brand, item.line, item.factory, item.country, item.productionYear];
+  const fields = [searchable(item.name), ...shared.map(sharedText)];
+  const lines = (kind: keyof Searchable): string => fields.map(field => field[kind]).join('\n');
+  return { whole: lines('whole'), words: lines('words') };
+});
 
 export function searchItems(items: readonly Item[], query: string): readonly Item[] {
   if (query.trim() === '') return items;

@@ -56,7 +56,7 @@ export function knownValues(
     groupBy(spellings, ([value]) => spellingKey(value)),
     ([key, group]): KnownValue => {
       const [[value]] = group;
-      return { value, key, text: searchable([value]), items: group.flatMap(([, some]) => some) };
+      return { value, key, text: searchable(value), items: group.flatMap(([, some]) => some) };
     },
   ).sort((a, b) => b.items.length - a.items.length);
 }
@@ -68,7 +68,7 @@ export function valuesToSuggest(items: Iterable<Item>, field: SuggestedField): K
 /** Values with a word that begins as typed lead, or one letter would bring the same few each time. */
 export function suggest(known: readonly KnownValue[], typed: string): string[] {
   const matches = matcher(typed);
-  const [start] = searchable([typed]).words.split(' ');
+  const [start] = searchable(typed).words.split(' ');
   const leads = ({ text }: KnownValue): number => Number(` ${text.words}`.includes(` ${start}`));
   return known
     .filter(({ value, text }) => value !== typed.trim() && matches(text))
