@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MAX_RATING } from '../../shared/domain/limits';
 import { countOf } from '../../shared/domain/words';
 import { TOUCH, useTheme } from '../../shared/theme/theme';
-import { Icon } from '../../shared/ui/Icon';
+import { Icon, type IconName } from '../../shared/ui/Icon';
 import { Row } from '../../shared/ui/Row';
 import { Touch } from '../../shared/ui/Touch';
 
@@ -11,21 +11,21 @@ const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 
 export const starsLabel = (rating: number): string => countOf(rating, 'star');
 
-function Star({ lit, size }: { lit: boolean; size: number }): ReactElement {
-  return <Icon name={lit ? 'star' : 'star-outline'} size={size} color={useTheme().colors.stars} />;
-}
+const star = (lit: boolean): IconName => (lit ? 'star' : 'star-outline');
 
-export function Stars({ rating }: { rating: number | null }): ReactElement | null {
-  const { textScale } = useTheme();
+export const Stars = memo(({ rating }: { rating: number | null }): ReactElement | null => {
+  const { colors, textScale } = useTheme();
   if (rating === null) return null;
   return (
-    <Row gap={0} accessible role="img" aria-label={starsLabel(rating)}>
-      {RATINGS.map(each => (
-        <Star key={each} lit={each <= rating} size={16 * textScale} />
-      ))}
-    </Row>
+    <View accessible role="img" aria-label={starsLabel(rating)}>
+      <Icon
+        name={RATINGS.map(each => star(each <= rating))}
+        size={16 * textScale}
+        color={colors.stars}
+      />
+    </View>
   );
-}
+});
 
 interface PickerProps {
   value: number | null;
@@ -34,6 +34,7 @@ interface PickerProps {
 
 /** Tapping the chosen star again clears the rating. */
 export function StarPicker({ value, onChange }: PickerProps): ReactElement {
+  const { colors } = useTheme();
   return (
     <Row gap={0} role="radiogroup" aria-label="Rating">
       {RATINGS.map(rating => (
@@ -45,7 +46,7 @@ export function StarPicker({ value, onChange }: PickerProps): ReactElement {
           onPress={() => onChange(rating === value ? null : rating)}
           style={styles.star}
         >
-          <Star lit={rating <= (value ?? 0)} size={36} />
+          <Icon name={star(rating <= (value ?? 0))} size={36} color={colors.stars} />
         </Touch>
       ))}
     </Row>

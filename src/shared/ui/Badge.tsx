@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FlavorTag } from '../domain/flavors';
 import type { Palette } from '../theme/colors';
@@ -13,7 +13,7 @@ interface Props {
   icon?: IconName;
 }
 
-export function Badge({ label, tone, icon }: Props): ReactElement {
+export const Badge = memo(({ label, tone, icon }: Props): ReactElement => {
   const { colors, textScale } = useTheme();
   const { fill, ink } = colors.tones[tone];
   return (
@@ -24,7 +24,7 @@ export function Badge({ label, tone, icon }: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 export const CHECK_DUE = 'Check due';
 

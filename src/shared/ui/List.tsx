@@ -5,6 +5,8 @@ import { EDGE } from '../theme/theme';
 
 // Left on, a row that is added at the top would arrive out of sight.
 const LET_ROWS_MOVE = { disabled: true };
+// The phones' default. The browser's is double, and a search or sort draws all of it again.
+const DRAWN_AHEAD = 250;
 
 export const byId = ({ id }: { id: string }): string => id;
 
@@ -12,6 +14,7 @@ export const byId = ({ id }: { id: string }): string => id;
 export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
   return (
     <FlashList
+      drawDistance={DRAWN_AHEAD}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
