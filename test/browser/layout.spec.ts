@@ -88,7 +88,9 @@ for (const [tab, row, way] of [
     const middle = hands.control((await user.look()).labels.filter(label => row.test(label))[4]);
     await middle.hover();
     const place = await middle.boundingBox();
-    await middle.click();
+    // Not `click`, which would first scroll a row at the list's edge fully into view.
+    await page.mouse.down();
+    await page.mouse.up();
     await user.tap(...way);
     await expect.poll(() => middle.boundingBox()).toEqual(place);
   });
