@@ -8,6 +8,7 @@
     />
     <title>Slowleaf</title>
     <link rel="icon" href="/favicon.svg" />
+    <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -101,3 +101,10 @@ test('on a wide window the app is a phone-width column', async ({ user, page }) 
   await user.start();
   expect(await page.getByRole('main').boundingBox()).toMatchObject({ x: 400, width: 480 });
 });
+
+test('in dark mode the page is dark before any script has come', async ({ page, url }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.route('**/*.js', route => route.abort());
+  await page.goto(url);
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(23, 18, 14)');
+});
