@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import type { ItemInput } from '../../../shared/domain/forms';
 import { STAGES } from '../../../shared/domain/records';
 import { FormSection } from '../../../shared/ui/form/FormSection';
-import { StrengthPicker } from '../../../shared/ui/form/StrengthPicker';
+import { StrengthField } from '../../../shared/ui/form/StrengthField';
 import { TagPicker } from '../../../shared/ui/form/TagPicker';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
 import { Segmented } from '../../../shared/ui/Segmented';
@@ -26,13 +26,7 @@ export const ChosenFields = memo(
           )}
         />
       </FormSection>
-      <FormSection title="Strength">
-        <Controller
-          control={control}
-          name="strength"
-          render={({ field }) => <StrengthPicker {...field} />}
-        />
-      </FormSection>
+      <StrengthField control={control} name="strength" />
       <FormSection title="Flavor tags">
         <Controller
           control={control}

@@ -9,7 +9,7 @@ import { TOUCH, useTheme } from '../../../shared/theme/theme';
 import type { Remark } from '../../../shared/ui/form/FieldFrame';
 import { FormRow, useFormRoom } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
-import { StrengthPicker } from '../../../shared/ui/form/StrengthPicker';
+import { StrengthField } from '../../../shared/ui/form/StrengthField';
 import { TagPicker } from '../../../shared/ui/form/TagPicker';
 import { TextField } from '../../../shared/ui/form/TextField';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
@@ -76,13 +76,7 @@ export const TastingFields = memo(({ control, previous }: Props): ReactElement =
           render={({ field }) => <StarPicker {...field} />}
         />
       </Row>
-      <FormSection title="Strength">
-        <Controller
-          control={control}
-          name="strength"
-          render={({ field }) => <StrengthPicker {...field} />}
-        />
-      </FormSection>
+      <StrengthField control={control} name="strength" />
       <Tags control={control} previous={previous} />
     </View>
     <FormRow>
