@@ -1,9 +1,8 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
-import { oncePer } from '../../../shared/collections';
 import type { ItemInput } from '../../../shared/domain/forms';
 import type { Item } from '../../../shared/domain/records';
-import { knownValues, SUGGESTED_FIELDS } from '../../../shared/domain/suggestions';
+import { SUGGESTED_FIELDS } from '../../../shared/domain/suggestions';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
 import { TextField } from '../../../shared/ui/form/TextField';
@@ -33,8 +32,6 @@ const FIELDS = {
 type Name = keyof typeof FIELDS;
 const ORDER = Object.keys(FIELDS) as Name[];
 
-const brandsOf = oncePer((items: readonly Item[]) => knownValues(items, 'brand'));
-
 interface Props {
   form: Form<ItemInput>;
   /** The items to learn from. */
@@ -47,8 +44,7 @@ interface Props {
 export const TypedFields = memo(({ form, earlier, first, hasReadings }: Props): ReactElement => {
   // Not cleared on blur: the suggestions would vanish under the finger that is choosing one.
   const [active, setActive] = useState<Name>();
-  const brands = useCallback(() => brandsOf(earlier), [earlier]);
-  const { factory, country } = useOriginFill(form, brands);
+  const { factory, country } = useOriginFill(form, earlier);
   const hints: Partial<Record<Name, string | false>> = {
     factory: factory && `Filled in from ${factory.from}`,
     country: country && `Filled in from ${country.from}`,

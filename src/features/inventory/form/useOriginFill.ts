@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { oncePer } from '../../../shared/collections';
 import type { ItemInput } from '../../../shared/domain/forms';
 import {
   FILLED_FIELDS,
@@ -6,14 +7,17 @@ import {
   type FilledField,
   type KnownOrigin,
 } from '../../../shared/domain/knownOrigin';
-import type { KnownValue } from '../../../shared/domain/suggestions';
+import type { Item } from '../../../shared/domain/records';
+import { knownValues } from '../../../shared/domain/suggestions';
 import type { Form } from '../../../shared/ui/form/useCheckedForm';
+
+const brandsOf = oncePer((items: readonly Item[]) => knownValues(items, 'brand'));
 
 /**
  * Fills an empty factory and country as the brand and line are typed, and answers with what it has
  * filled. It takes a value back when they no longer match, unless the collector has edited it.
  */
-export function useOriginFill(form: Form<ItemInput>, brands: () => KnownValue[]): KnownOrigin {
+export function useOriginFill(form: Form<ItemInput>, earlier: readonly Item[]): KnownOrigin {
   const [shown, setShown] = useState<KnownOrigin>({});
   const { subscribe, setValue } = form;
 
@@ -28,7 +32,8 @@ export function useOriginFill(form: Form<ItemInput>, brands: () => KnownValue[])
       formState: { values: true },
       callback({ values, name }) {
         const known =
-          (name === 'brand' || name === 'line') && knownOrigin(brands(), values.brand, values.line);
+          (name === 'brand' || name === 'line') &&
+          knownOrigin(brandsOf(earlier), values.brand, values.line);
         for (const field of FILLED_FIELDS) {
           if (filled[field] && filled[field].value !== values[field]) note(field, undefined);
           const free = filled[field] || values[field].trim() === '';
@@ -39,7 +44,7 @@ export function useOriginFill(form: Form<ItemInput>, brands: () => KnownValue[])
         }
       },
     });
-  }, [subscribe, setValue, brands]);
+  }, [subscribe, setValue, earlier]);
 
   return shown;
 }
