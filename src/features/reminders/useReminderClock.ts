@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useHumidor } from '../../services/humidor/context';
-
-const MINUTE = 60_000;
+import { MINUTE } from '../../shared/domain/days';
 
 /** Lets items fall due while the app is open, and tops up reminders when it comes to the front. */
 export function useReminderClock(): void {

@@ -2,6 +2,9 @@ import moment from 'moment';
 import type { Day, Instant } from './records';
 import { countOf } from './words';
 
+export const MINUTE = moment.duration(1, 'minute').asMilliseconds();
+export const ONE_DAY = moment.duration(1, 'day').asMilliseconds();
+
 export const FIRST_YEAR = 1900;
 export const FIRST_DAY: Day = `${FIRST_YEAR}-01-01`;
 

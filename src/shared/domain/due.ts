@@ -1,8 +1,6 @@
-import moment from 'moment';
+import { ONE_DAY } from './days';
 import { itemsByName } from './order';
 import type { ById, Instant, Item, Settings } from './records';
-
-const ONE_DAY = moment.duration(1, 'day').asMilliseconds();
 
 /** The check or stage change from which the next check is counted. */
 export function waitingSince(item: Item): Instant {

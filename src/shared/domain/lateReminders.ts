@@ -1,3 +1,4 @@
+import { ONE_DAY } from './days';
 import { isDue, waitingSince } from './due';
 import type { Instant } from './records';
 import { MOST_PENDING, planReminders, type PlanInput, type ReminderPlan } from './reminderPlan';
@@ -6,7 +7,7 @@ import { MOST_PENDING, planReminders, type PlanInput, type ReminderPlan } from '
  * Notifications held back for longer, as after a force stop, would come in a flood and meanwhile
  * leave no room for the next ones. Their items are planned anew, as overdue.
  */
-const MOST_LATE = 24 * 60 * 60 * 1000;
+const MOST_LATE = ONE_DAY;
 
 /**
  * A dozing phone delivers late. A notification that is past its time and still `pending` is left

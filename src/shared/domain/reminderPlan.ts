@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { dayOf, timeBetween } from './days';
+import { dayOf, MINUTE, timeBetween } from './days';
 import { dueAt, waitingSince } from './due';
 import { compare } from './order';
 import type { ById, Instant, Item, ScheduledReminder, Settings } from './records';
@@ -8,7 +8,6 @@ import { countOf } from './words';
 /** Android holds 50 pending notifications for an app, and iOS 64. */
 export const MOST_PENDING = 50;
 const MOST_APART_IN_A_DAY = 3;
-const MINUTE = 60_000;
 
 interface PlannedNotification {
   notificationId: string;
