@@ -1,3 +1,5 @@
+export const idOf = (record: { id: string }): string => record.id;
+
 export function groupBy<T, K>(values: Iterable<T>, keyOf: (value: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
   for (const value of values) {
@@ -24,6 +26,10 @@ export function changedFields<T extends object>(before: T, after: Partial<T>): P
     if (JSON.stringify(was) !== JSON.stringify(now)) changed[key] = now;
   }
   return changed;
+}
+
+export function differs<T extends object>(before: T, after: Partial<T>): boolean {
+  return Object.keys(changedFields(before, after)).length > 0;
 }
 
 type Derive<K, V> = (key: K) => V;

@@ -2,11 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelectInView } from '../../services/humidor/context';
+import { idOf } from '../../shared/collections';
 import { findInsights, type Insights } from '../../shared/domain/insights';
 import { countOf } from '../../shared/domain/words';
 import { EmptyState, Loading } from '../../shared/ui/EmptyState';
 import { TabTitle } from '../../shared/ui/headers';
-import { byId, List } from '../../shared/ui/List';
+import { List } from '../../shared/ui/List';
 import { Screen } from '../../shared/ui/Screen';
 import { Text } from '../../shared/ui/Text';
 import { InsightCardRow } from './InsightCardRow';
@@ -46,7 +47,7 @@ function Cards({ insights }: { insights: Insights }): ReactElement {
     <List
       ref={list}
       data={rows}
-      keyExtractor={byId}
+      keyExtractor={idOf}
       getItemType={row => row.kind}
       renderItem={({ item }) => <InsightCardRow row={item} onToggle={toggle} />}
       ListFooterComponent={<Unplaced count={insights.unplaced} />}

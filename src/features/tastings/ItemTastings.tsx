@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelect, useTastings } from '../../services/humidor/context';
+import { idOf } from '../../shared/collections';
 import { countTags, rankTags } from '../../shared/domain/flavors';
 import { averageRating } from '../../shared/domain/ratings';
 import type { Tasting } from '../../shared/domain/records';
@@ -8,7 +9,7 @@ import { dotted, formatAverage, formatCount } from '../../shared/domain/words';
 import { useStack } from '../../shared/navigation';
 import { makeStyles } from '../../shared/theme/theme';
 import { Loading } from '../../shared/ui/EmptyState';
-import { byId, List } from '../../shared/ui/List';
+import { List } from '../../shared/ui/List';
 import { Row } from '../../shared/ui/Row';
 import { Text } from '../../shared/ui/Text';
 import { TextButton } from '../../shared/ui/TextButton';
@@ -80,7 +81,7 @@ export const ItemTastings = memo(({ itemId, header }: Props): ReactElement => {
   return (
     <List
       data={tastings}
-      keyExtractor={byId}
+      keyExtractor={idOf}
       renderItem={({ item }) => <TastingCard tasting={item} productionYear={year} onOpen={open} />}
       ListHeaderComponent={top}
     />

@@ -1,12 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelectInView } from '../../services/humidor/context';
+import { idOf } from '../../shared/collections';
 import { formatDay } from '../../shared/domain/days';
 import type { ByItem, Tasting } from '../../shared/domain/records';
 import { timelineRows, type TimelineHeading } from '../../shared/domain/timeline';
 import { EmptyState, Loading } from '../../shared/ui/EmptyState';
 import { TabTitle } from '../../shared/ui/headers';
-import { byId, List } from '../../shared/ui/List';
+import { List } from '../../shared/ui/List';
 import { Screen } from '../../shared/ui/Screen';
 import { Text } from '../../shared/ui/Text';
 import { TimelineRow } from './TimelineRow';
@@ -42,7 +43,7 @@ function Timeline({ tastings }: { tastings: ByItem<Tasting> }): ReactElement {
   return (
     <List
       data={rows}
-      keyExtractor={byId}
+      keyExtractor={idOf}
       getItemType={typeOf}
       renderItem={({ item: row }) =>
         'heading' in row ? <Heading {...row} /> : <TimelineRow tasting={row} onOpen={open} />

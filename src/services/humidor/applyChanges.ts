@@ -1,10 +1,8 @@
-import { groupBy } from '../../shared/collections';
+import { groupBy, idOf } from '../../shared/collections';
 import type { Change } from '../../shared/domain/changes';
 import { lastEnteredFirst, newestTastingFirst } from '../../shared/domain/order';
 import type { ById, ByItem, Draft, Entry } from '../../shared/domain/records';
 import { entriesOf, NO_RECORDS, type HumidorState } from './state';
-
-const idOf = (record: { id: string }): string => record.id;
 
 function withAll<T>(map: ById<T>, records: readonly T[], keyOf: (record: T) => string): ById<T> {
   const next = new Map(map);

@@ -1,4 +1,4 @@
-import { changedFields } from '../../shared/collections';
+import { differs } from '../../shared/collections';
 import { planAroundLate } from '../../shared/domain/lateReminders';
 import type { ById, ScheduledReminder, Settings } from '../../shared/domain/records';
 import { coalesced, createQueue } from '../../shared/tasks';
@@ -25,7 +25,7 @@ function changedRows(
 ): ScheduledReminder[] {
   return [...planned.values()].filter(row => {
     const was = stored.get(row.itemId);
-    return !was || Object.keys(changedFields(was, row)).length > 0;
+    return !was || differs(was, row);
   });
 }
 

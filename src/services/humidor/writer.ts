@@ -1,4 +1,4 @@
-import { changedFields } from '../../shared/collections';
+import { differs } from '../../shared/collections';
 import type { Change } from '../../shared/domain/changes';
 import type { Stamp } from '../../shared/domain/itemChanges';
 import type { Item, Stage } from '../../shared/domain/records';
@@ -67,7 +67,7 @@ export function onItem(
 
 /** Whether a form's record is stored just as it is being saved: the second half of a double tap. */
 export function isRepeat<T extends object>(stored: T | undefined, fields: T): boolean {
-  return stored !== undefined && Object.keys(changedFields(stored, fields)).length === 0;
+  return stored !== undefined && !differs(stored, fields);
 }
 
 /** The stages to offer for an item after a write. */

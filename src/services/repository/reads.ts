@@ -2,7 +2,7 @@ import type { Entry } from '../../shared/domain/records';
 import type { Connection, SqlValue } from './sql';
 import { toRecord, type Table } from './tables';
 
-type Reader = Pick<Connection, 'run'>;
+export type Reader = Pick<Connection, 'run'>;
 
 const PAGE_SIZE = 1000;
 

@@ -4,7 +4,7 @@ import { createQueue } from '../../shared/tasks';
 import { asStorageError, refuseIfDamaged } from './damage';
 import { connect, journalNumber, removeAllBut } from './databaseFiles';
 import { migrate, migrationSteps } from './migrations';
-import { readAll, readInPages } from './reads';
+import { readAll, readInPages, type Reader } from './reads';
 import { StorageError, type Repository, type Shelf } from './repository';
 import { inTransaction, runAtomically, type Connection, type Driver } from './sql';
 import { DRAFT, ITEM, READING, REMINDER, SETTINGS, TASTING } from './tables';
@@ -32,7 +32,7 @@ async function readShelf(db: Connection): Promise<Shelf> {
   };
 }
 
-async function readHistory(db: Pick<Connection, 'run'>): Promise<Omit<Journal, 'items'>> {
+async function readHistory(db: Reader): Promise<Omit<Journal, 'items'>> {
   return { readings: await readInPages(db, READING), tastings: await readInPages(db, TASTING) };
 }
 

@@ -8,8 +8,6 @@ const LET_ROWS_MOVE = { disabled: true };
 // The phones' default. The browser's is double, and a search or sort draws all of it again.
 const DRAWN_AHEAD = 250;
 
-export const byId = ({ id }: { id: string }): string => id;
-
 /** Draws only the rows in view. Rows are reused for other records, so they hold no state. */
 export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
   return (

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useItem, useReadings } from '../../../services/humidor/context';
+import { idOf } from '../../../shared/collections';
 import { countOf, dotted } from '../../../shared/domain/words';
 import { useLeaveWhen, type ScreenProps } from '../../../shared/navigation';
 import { Divider } from '../../../shared/ui/Card';
 import { TopBar } from '../../../shared/ui/headers';
-import { byId, List } from '../../../shared/ui/List';
+import { List } from '../../../shared/ui/List';
 import { Screen } from '../../../shared/ui/Screen';
 import { ReadingRow } from './ReadingRow';
 
@@ -17,7 +18,7 @@ export function ReadingsScreen({ route }: ScreenProps<'Readings'>): ReactElement
       <TopBar title="Humidity" subtitle={dotted(countOf(readings.length, 'reading'), name)} />
       <List
         data={readings}
-        keyExtractor={byId}
+        keyExtractor={idOf}
         renderItem={({ item }) => <ReadingRow reading={item} />}
         ItemSeparatorComponent={Divider}
       />

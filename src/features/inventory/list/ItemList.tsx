@@ -1,10 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { idOf } from '../../../shared/collections';
 import type { Item } from '../../../shared/domain/records';
 import { useStack } from '../../../shared/navigation';
 import { EDGE } from '../../../shared/theme/theme';
-import { byId, List } from '../../../shared/ui/List';
+import { List } from '../../../shared/ui/List';
 import { ItemCard } from './ItemCard';
 
 interface Props {
@@ -27,7 +28,7 @@ export function ItemList({ items, due, view }: Props): ReactElement {
     <List
       ref={list}
       data={items}
-      keyExtractor={byId}
+      keyExtractor={idOf}
       renderItem={({ item }) => <ItemCard item={item} due={due.has(item)} onOpen={open} />}
       contentContainerStyle={styles.content}
     />

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useHumidor } from '../../../services/humidor/context';
 import type { FormIdentity } from '../../../services/humidor/tastingCommands';
-import { differs } from '../../../shared/ui/form/differs';
+import { differs } from '../../../shared/collections';
 import type { TastingInput } from '../../../shared/domain/records';
 import { coalesced, createQueue } from '../../../shared/tasks';
 import type { Form } from '../../../shared/ui/form/useCheckedForm';

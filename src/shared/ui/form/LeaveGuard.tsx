@@ -1,9 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { RefObject } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
+import { differs } from '../../collections';
 import { useLeaveWhen, useStack } from '../../navigation';
 import { useFeedback } from '../feedback/feedback';
-import { differs } from './differs';
 import { useUnloadGuard } from './unloadGuard';
 import type { FormControl } from './useCheckedForm';
 
