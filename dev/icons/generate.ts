@@ -2,14 +2,15 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
+import { PALETTES } from '../../src/shared/theme/colors';
 import { drawVariant, type Variant } from './artwork';
 
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Slowleaf/Images.xcassets';
 
 const WHITE = { blade: '#FFFFFF', fold: '#FFFFFF' };
-const ON_LIGHT = { blade: '#7A3E1D', fold: '#E5A56B' };
-const ON_DARK = { blade: '#F2E8DB', fold: '#E5A56B' };
+const ON_LIGHT = { blade: PALETTES.light.primary, fold: PALETTES.dark.primary };
+const ON_DARK = { blade: PALETTES.dark.text, fold: PALETTES.dark.primary };
 
 /** Launchers show the middle 72 dp of an adaptive icon's 108, often cut to a circle. */
 const ADAPTIVE_SCALE = 0.58;
