@@ -1,4 +1,5 @@
 import { searchItems } from '../../src/shared/domain/search';
+import * as text from '../../src/shared/domain/text';
 import { anItem } from '../records';
 
 const SHELF = Object.entries({
@@ -71,4 +72,14 @@ test.each(['corojo', 'jalapa', 'null', 'upmanncuba'])('%j is in no searched fiel
 
 test('a blank search keeps everything', () => {
   expect(searchItems(SHELF, '  ')).toBe(SHELF);
+});
+
+test('a value that items share is folded once, and a second search folds only what was typed', () => {
+  const fold = jest.spyOn(text, 'fold');
+  const boxes = ['Uno', 'Dos', 'Tres'].map(name => anItem({ name, factory: 'Los Jícaros' }));
+  expect(searchItems(boxes, 'jic')).toEqual(boxes);
+  expect(fold.mock.calls.filter(([value]) => value === 'Los Jícaros')).toHaveLength(1);
+  fold.mockClear();
+  searchItems(boxes, 'jica');
+  expect(fold.mock.calls).toEqual([['jica']]);
 });
