@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { chromium, expect } from '@playwright/test';
 import { launchOptions, PHONE } from '../../dev/browser/chromium';
 import { sql, watchDatabase } from '../../dev/browser/database';
@@ -13,10 +14,13 @@ const STOCK = 999;
 
 /** A browser of its own on a lasting profile, which `kill` ends with no warning. */
 async function launch(profile: string, url: string) {
+  const children = [];
+  const onSpawn = ({ process: child }) => children.push(child);
+  subscribe('child_process', onSpawn);
   const context = await chromium.launchPersistentContext(profile, { ...launchOptions(), ...PHONE });
-  const devtools = await context.browser().newBrowserCDPSession();
-  const { processInfo } = await devtools.send('SystemInfo.getProcessInfo');
-  const group = -processInfo.find(({ type }) => type === 'browser').id;
+  unsubscribe('child_process', onSpawn);
+  // Not the id that Chromium reports: from inside a container, that names some other process.
+  const group = -children.find(child => child.spawnargs.includes(`--user-data-dir=${profile}`)).pid;
   await watchDatabase(context);
   const page = await context.newPage();
   await page.goto(url);
