@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { Shell } from './src/features/shell/Shell';
 import { lightTap } from './src/services/haptics';
-import { HumidorContext } from './src/services/humidor/context';
-import { createHumidor } from './src/services/humidor/humidor';
-import type { LaunchSettings } from './src/services/humidor/launchSettings';
+import { JournalContext } from './src/services/journal/context';
+import { createJournal } from './src/services/journal/journal';
+import type { LaunchSettings } from './src/services/journal/launchSettings';
 import { UiProvider } from './src/shared/ui/UiProvider';
 
 export function App({ launch }: { launch: LaunchSettings }): ReactElement {
-  const [humidor] = useState(() => createHumidor(launch));
+  const [journal] = useState(() => createJournal(launch));
   return (
-    <HumidorContext value={humidor}>
+    <JournalContext value={journal}>
       <UiProvider haptic={lightTap}>
         <Shell />
       </UiProvider>
-    </HumidorContext>
+    </JournalContext>
   );
 }

@@ -8,7 +8,11 @@ const project = (platform, tests) => ({
   testMatch: [`<rootDir>/${tests}/*.test.{ts,tsx}`],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
-  setupFiles: ['./test/setup/libraries.ts', '@shopify/flash-list/jestSetup'],
+  setupFiles: [
+    './test/setup/libraries.ts',
+    './test/native/install.ts',
+    '@shopify/flash-list/jestSetup',
+  ],
 });
 
 module.exports = {

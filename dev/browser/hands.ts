@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { writeBackup } from '../../src/services/backup/format';
-import type { Journal } from '../../src/shared/domain/records';
+import type { Records } from '../../src/shared/domain/records/records';
 import { databaseIdle } from './database';
 
 /** A string must match in full. */
@@ -18,7 +18,7 @@ export interface Hands {
   see(words: Words): Promise<void>;
   pickBackup(text: string): Promise<void>;
   /** Restores the journal from Settings, and comes back to Inventory. */
-  restore(journal: Journal): Promise<void>;
+  restore(records: Records): Promise<void>;
 }
 
 /** The page's context must be under `watchDatabase`. */
@@ -46,9 +46,9 @@ export function handsOn(page: Page): Hands {
       const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
       await (await choosing).setFiles(file);
     },
-    async restore(journal) {
+    async restore(records) {
       await hands.tap('Settings');
-      await hands.pickBackup(writeBackup(journal, 0));
+      await hands.pickBackup(writeBackup(records, 0));
       await hands.tap('Replace');
       await hands.see('Backup restored');
       await hands.tap('Inventory');

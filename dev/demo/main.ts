@@ -1,5 +1,5 @@
 import { deviceSettings } from '../../src/services/device';
-import { replaceJournal } from '../../src/shared/domain/changes';
+import { replaceRecords } from '../../src/shared/domain/records/changes';
 import { mount } from '../../web/mount';
 import { sampleJournal, SIZE_NAMES } from '../sample/collection';
 
@@ -9,7 +9,7 @@ async function start(): Promise<void> {
   const asked = SIZE_NAMES.find(size => location.search === `?${size}`);
   const { items } = await launch.repository.open();
   if (asked || items.length === 0) {
-    await launch.repository.commit(replaceJournal(sampleJournal(asked ?? 'small', 7, Date.now())));
+    await launch.repository.commit(replaceRecords(sampleJournal(asked ?? 'small', 7, Date.now())));
     history.replaceState(null, '', location.pathname);
   }
   mount(launch);

@@ -4,15 +4,15 @@ import {
   FLAVOR_TAGS,
   inTagOrder,
   type FlavorTag,
-} from '../../src/shared/domain/flavors';
+} from '../../src/shared/domain/records/flavors';
 import {
   STRENGTHS,
   type Instant,
   type Item,
-  type Journal,
   type Reading,
+  type Records,
   type Tasting,
-} from '../../src/shared/domain/records';
+} from '../../src/shared/domain/records/records';
 import { createDice, type Dice } from './random';
 import { EPITHETS, LEAVES, LINES, LONG_ENDING, MAKERS, REMARKS, SHAPES } from './vocabulary';
 
@@ -85,7 +85,7 @@ function makeItem(dice: Dice, now: Instant, daysOwned: number): Item {
 }
 
 /** Ten years of a collection that ends at `now`. The same arguments give the same journal. */
-export function sampleJournal(size: Size, seed: number, now: Instant): Journal {
+export function sampleJournal(size: Size, seed: number, now: Instant): Records {
   const dice = createDice(seed);
   const counts = SIZES[size];
   const favorite: Item = {

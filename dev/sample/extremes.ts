@@ -1,12 +1,12 @@
-import { FLAVOR_TAGS } from '../../src/shared/domain/flavors';
-import type { Instant, Item, Journal } from '../../src/shared/domain/records';
+import { FLAVOR_TAGS } from '../../src/shared/domain/records/flavors';
+import type { Instant, Item, Records } from '../../src/shared/domain/records/records';
 import { sampleJournal } from './collection';
 import { LONG_ENDING, REMARKS } from './vocabulary';
 
 const longest = (start: string): string => `${start} ${LONG_ENDING}`.padEnd(80, 'o').slice(0, 80);
 
 /** Every field at its limit, and ten years of all 20 tags. */
-export function extremeJournal(now: Instant): Journal {
+export function extremeJournal(now: Instant): Records {
   const { items, tastings, readings } = sampleJournal('small', 1, now);
   const year = new Date(now).getFullYear();
   const wordy: Item = {

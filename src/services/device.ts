@@ -1,6 +1,6 @@
 import { createBackupFiles } from './backup/files';
 import { createFlagStorage } from './flags';
-import type { LaunchSettings } from './humidor/launchSettings';
+import type { LaunchSettings } from './journal/launchSettings';
 import { createNotifier } from './notifications/notifier';
 import { createDriver } from './repository/driver';
 import { createSqliteRepository } from './repository/sqliteRepository';

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
-import { SORTS, type Sort } from '../shared/domain/order';
+import { SORTS, type Sort } from '../shared/domain/items/order';
 
 /** Small remembered choices. They are not records: one that is lost costs a tap. */
 export interface Flags {

@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import type { Draft } from './domain/records';
+import type { Draft } from './domain/records/records';
 import { useInView } from './ui/inView';
 
 export type TabParams = {

@@ -23,7 +23,7 @@ export function coalesced(queue: Queue, task: () => Promise<void>): () => Promis
 }
 
 /** Lets the screen draw and answer touches between two pieces of a long job. */
-export function breathe(): Promise<void> {
+export function yieldToScreen(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 

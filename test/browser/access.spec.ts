@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { CONTROL_ROLES } from '../../dev/browser/hands';
 import { takeTour } from '../../dev/screens/guide';
 import { TOURS } from '../../dev/screens/tours';
-import { anItem } from '../records';
+import { anItem } from '../support/records';
 import { test } from './fixtures';
 
 /** Runs in the page. Names each control that is too small, and each text that leaves its box. */

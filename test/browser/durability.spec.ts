@@ -5,8 +5,8 @@ import { sql, watchDatabase } from '../../dev/browser/database';
 import { handsOn } from '../../dev/browser/hands';
 import { sampleJournal } from '../../dev/sample/collection';
 import { writeBackup } from '../../src/services/backup/format';
-import { anItem } from '../records';
 import { NOW } from '../scenarios/user';
+import { anItem } from '../support/records';
 import { test } from './fixtures';
 
 const KILLS = 20;
@@ -98,7 +98,7 @@ test('killed deep in a restore too large for memory, it keeps the journal from b
   const before = await launch(info.outputPath('profile'), url);
   await before.hands.restore(sampleJournal('large', 1, NOW));
   const everything = page => sql(page, 'SELECT * FROM tasting JOIN item ON item.id = itemId');
-  const journal = await everything(before.page);
+  const records = await everything(before.page);
   // With so small a cache, SQLite overwrites the file long before it commits.
   await sql(before.page, 'PRAGMA cache_size = 10');
   await before.hands.tap('Settings');
@@ -108,7 +108,7 @@ test('killed deep in a restore too large for memory, it keeps the journal from b
 
   const after = await launch(info.outputPath('profile'), url);
   expect(await sql(after.page, 'PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
-  expect(JSON.stringify(await everything(after.page)) === JSON.stringify(journal)).toBe(true);
+  expect(JSON.stringify(await everything(after.page)) === JSON.stringify(records)).toBe(true);
   await after.context.close();
 });
 

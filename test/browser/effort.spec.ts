@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { anItem } from '../records';
+import { anItem } from '../support/records';
 import { test } from './fixtures';
 
 /** Counts in the page itself, from now on. */

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { handsOn, type Hands } from '../../dev/browser/hands';
 import { whileServed } from '../../dev/browser/server';
 import { userOf, type User } from '../scenarios/user';

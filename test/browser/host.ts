@@ -18,13 +18,13 @@ export function browserHost(page: Page, url: string): Host {
   }
 
   return {
-    async start(journal) {
+    async start(records) {
       await watchDatabase(context);
       await context.addInitScript(watchNotifications);
       await context.clock.install({ time: NOW });
       await open();
-      if (!journal) return;
-      await handsOn(page).restore({ items: [], readings: [], tastings: [], ...journal });
+      if (!records) return;
+      await handsOn(page).restore({ items: [], readings: [], tastings: [], ...records });
       await open();
     },
     async restart() {

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
+import { enlargeText } from '../../dev/browser/chromium';
 import { sampleJournal } from '../../dev/sample/collection';
 import { extremeJournal } from '../../dev/sample/extremes';
-import { enlargeText } from '../../dev/browser/chromium';
-import { anItem } from '../records';
 import { CARDS, NOW, TIMELINE } from '../scenarios/user';
+import { anItem } from '../support/records';
 import { test } from './fixtures';
 
 const SMALL = { width: 320, height: 568 };

@@ -1,6 +1,6 @@
 import { NativeModules } from 'react-native';
 
-// The native side of Android's date dialog. Import this before anything that loads the library.
+// The native side of Android's date dialog.
 
 export const androidCalendar = { choice: new Date() };
 

@@ -1,10 +1,10 @@
-import { bytesAt, CACHE_DIR, disk } from './fileAccess';
 import { randomUUID } from 'node:crypto';
 import { basename } from 'node:path/posix';
 import { NativeModules, Platform } from 'react-native';
+import { bytesAt, CACHE_DIR, disk } from './fileAccess';
 
 // The native side of @react-native-documents/picker, after its Kotlin and Swift sources. It acts as
-// the platform in `Platform.OS`. The library looks it up as it loads, so import this file first.
+// the platform in `Platform.OS`.
 
 /** The collector's own files, outside the app. */
 export const DOCUMENTS = '/documents';

@@ -1,8 +1,7 @@
 import { dirname } from 'node:path/posix';
 import { NativeModules } from 'react-native';
 
-// The native side of react-native-file-access. The library looks it up as it loads, so this file
-// must be imported first.
+// The native side of react-native-file-access.
 
 export const CACHE_DIR = '/data/app slowleaf/cache';
 export const DATABASE_DIR = '/data/app slowleaf/databases';

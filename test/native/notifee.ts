@@ -1,6 +1,6 @@
 import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
-// Notifee's native module, under its real JavaScript. Import this before anything that loads Notifee.
+// Notifee's native module, under its real JavaScript.
 
 const EVENT = 'app.notifee.notification-event';
 const BACKGROUND_EVENT = 'app.notifee.notification-event-background';

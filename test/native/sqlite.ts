@@ -1,13 +1,13 @@
-import { bytesAt, DATABASE_DIR, disk, filesIn } from './fileAccess';
 import { NativeModules } from 'react-native';
 import SQLite from 'react-native-sqlite-storage';
 import { createDriver } from '../../src/services/repository/driver';
 import { createSqliteRepository } from '../../src/services/repository/sqliteRepository';
+import { bytesAt, DATABASE_DIR, disk, filesIn } from './fileAccess';
 import { boundOnAndroid7 } from './sqliteDialect';
 import { loadEngine, openFile, pathOf } from './sqliteEngine';
 
 // The native side of react-native-sqlite-storage, so that its own JavaScript and the app's driver
-// run over real SQLite. Import this file before anything that imports the driver.
+// run over real SQLite.
 
 const FIRST_FILE = 'slowleaf-1.db';
 

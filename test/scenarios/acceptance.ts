@@ -1,4 +1,4 @@
-import { anItem, aReading, aTasting } from '../records';
+import { anItem, aReading, aTasting } from '../support/records';
 import { DAY, MINUTE, NOW, TIMELINE, type Scenarios, type User } from './user';
 
 const RESERVA = /^Reserva 52/;

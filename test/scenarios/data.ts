@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
-import { anItem, aReading, aTasting } from '../records';
+import { anItem, aReading, aTasting } from '../support/records';
 import { CARDS, DAY, NOW, type Scenarios } from './user';
 
-const journal = () => ({
+const records = () => ({
   items: [anItem({ id: 'item', humidityPct: 69, stageChangedAt: NOW })],
   readings: [aReading()],
   tastings: [aTasting({ notes: 'Crème brûlée\n"at last" 🙂' }), aTasting({ flavorTags: ['Hay'] })],
 });
-const records = (backup: string) => backup.slice(backup.indexOf('"items"'));
+const listsIn = (backup: string) => backup.slice(backup.indexOf('"items"'));
 
 export const data: Scenarios = {
   async 'Delete all data asks twice, and also resets reminders'(user) {
-    await user.start(journal());
+    await user.start(records());
     await user.tap('Settings', '30 days', 'Aging reminders');
     await user.see('Your data stays on this device.', /^Version \d+\.\d+\.\d+$/);
     await user.tap('Delete all data');
@@ -28,7 +28,7 @@ export const data: Scenarios = {
   },
 
   async 'a backup brings back what was deleted, and its reminders'(user) {
-    await user.start(journal());
+    await user.start(records());
     await user.tap('Settings');
     const backup = await user.saveBackup();
     await user.tap('Delete all data', 'Delete', 'Delete all data');
@@ -38,13 +38,13 @@ export const data: Scenarios = {
     await user.see(/^It holds 1 item, 2 tastings and 1 reading\. Your humidor is empty/);
     await user.tap('Replace');
     await user.see('Backup restored');
-    assert.equal(records(await user.saveBackup()), records(backup));
+    assert.equal(listsIn(await user.saveBackup()), listsIn(backup));
     await user.passTime(60 * DAY);
     await user.seeNotifications('Reserva 52: Due for a check.');
   },
 
   async 'a bad file, a change of mind or a failed write leaves the journal as it was'(user) {
-    await user.start(journal());
+    await user.start(records());
     await user.tap('Settings');
     const other = (await user.saveBackup()).replace('Reserva 52', 'Corona');
     await user.pickBackup(other.slice(0, -40));

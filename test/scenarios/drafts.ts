@@ -1,4 +1,4 @@
-import { anItem, aTasting } from '../records';
+import { anItem, aTasting } from '../support/records';
 import { DAY, JOURNAL, type Scenarios, type User } from './user';
 
 const RESERVA = /^Reserva 52/;

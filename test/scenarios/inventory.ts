@@ -1,8 +1,8 @@
-import { anItem, aReading } from '../records';
+import { anItem, aReading } from '../support/records';
 import { CARDS, type Scenarios } from './user';
 
 const PADRON = 'Padrón 1964 Anniversary';
-const shelf = () => [
+const boxes = () => [
   anItem({ name: 'No. 10', stage: 'Opened', quantity: 4, purchaseDate: '2026-01-01' }),
   anItem({ name: 'No. 2', brand: 'H. Upmann', productionYear: 2021, purchaseDate: '2024-01-01' }),
   anItem({ name: PADRON, country: 'Nicaragua', productionYear: 2019, quantity: 20 }),
@@ -11,14 +11,14 @@ const shelf = () => [
 
 export const inventory: Scenarios = {
   async 'a missing part of the origin leaves no separator'(user) {
-    await user.start({ items: shelf() });
+    await user.start({ items: boxes() });
     await user.seeInARow('100% Ligero', 'Finished', 'El Roble', '0 on hand');
     await user.seeInARow('No. 2', 'Aging', 'H. Upmann', '2021', '1 on hand');
     await user.seeInARow('No. 10', 'Opened', '4 on hand');
   },
 
   async 'search takes words as people type them, and has no wildcards'(user) {
-    await user.start({ items: shelf() });
+    await user.start({ items: boxes() });
     const searches = { 'padron 2019 nicaragua': PADRON, 'h upmann': 'No. 2', '%': '100% Ligero' };
     for (const [Search, found] of Object.entries(searches)) {
       await user.type({ Search });
@@ -31,7 +31,7 @@ export const inventory: Scenarios = {
   },
 
   async 'the chips count and filter by stage'(user) {
-    await user.start({ items: shelf() });
+    await user.start({ items: boxes() });
     await user.seeInARow('All 4', 'Aging 2', 'Opened 1', 'Finished 1');
     await user.tap('Aging 2');
     await user.seeList(CARDS, ['No. 2', PADRON]);
@@ -39,7 +39,7 @@ export const inventory: Scenarios = {
   },
 
   async 'the sort is remembered'(user) {
-    await user.start({ items: shelf() });
+    await user.start({ items: boxes() });
     await user.seeList(CARDS, ['100% Ligero', 'No. 2', 'No. 10', PADRON]);
     await user.tap('Sort', 'Purchase date');
     await user.seeList(CARDS, ['No. 10', 'No. 2', '100% Ligero', PADRON]);

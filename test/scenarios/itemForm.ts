@@ -1,4 +1,4 @@
-import { anItem, aReading } from '../records';
+import { anItem, aReading } from '../support/records';
 import { CARDS, DAY, type Scenarios } from './user';
 
 const RESERVA = /^Reserva 52/;

@@ -1,4 +1,4 @@
-import { anItem, aTasting } from '../records';
+import { anItem, aTasting } from '../support/records';
 import { TIMELINE, type Scenarios } from './user';
 
 const items = () => [anItem({ id: 'item', stage: 'Opened', quantity: 2 })];

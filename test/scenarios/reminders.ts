@@ -1,4 +1,4 @@
-import { anItem } from '../records';
+import { anItem } from '../support/records';
 import { CARDS, DAY, MINUTE, NOW, type Scenarios, type User } from './user';
 
 const fresh = (name: string) => anItem({ name, stageChangedAt: NOW });

@@ -1,4 +1,4 @@
-import { anItem, aTasting } from '../records';
+import { anItem, aTasting } from '../support/records';
 import { JOURNAL, type Scenarios } from './user';
 
 const RESERVA = /^Reserva 52/;

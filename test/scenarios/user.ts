@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import type { Journal } from '../../src/shared/domain/records';
+import type { Records } from '../../src/shared/domain/records/records';
 
 // A scenario is written once, against a User. Jest and Chromium each supply a Host for it.
 
@@ -24,7 +24,7 @@ export interface Sight {
 
 export interface Host {
   /** Starts a fresh install, which already holds these records. */
-  start(journal?: Partial<Journal>): Promise<void>;
+  start(records?: Partial<Records>): Promise<void>;
   /** Kills the app with no warning, and opens it again. */
   restart(): Promise<void>;
   tap(...names: Words[]): Promise<void>;

@@ -1,7 +1,7 @@
-import { notificationCenter as center } from '../native/notifee';
-import { installPhoneStorage } from '../native/sqlite';
 import { Platform } from 'react-native';
 import { createNotifier } from '../../src/services/notifications/notifier';
+import { notificationCenter as center } from '../native/notifee';
+import { installPhoneStorage } from '../native/sqlite';
 import { createMemoryNotifier } from '../standIns/memoryNotifier';
 import { createMemoryRepository } from '../standIns/memoryRepository';
 

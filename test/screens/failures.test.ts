@@ -1,7 +1,7 @@
+import * as timeline from '../../src/features/tastings/timeline/timelineRows';
 import { writeBackup } from '../../src/services/backup/format';
-import * as timeline from '../../src/shared/domain/timeline';
-import { anItem } from '../records';
 import { CARDS } from '../scenarios/user';
+import { anItem } from '../support/records';
 import { phone, standIns } from './devices';
 import { userOn } from './host';
 

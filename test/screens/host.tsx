@@ -1,9 +1,9 @@
-import { androidCalendar } from '../native/datePicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { App } from '../../App';
 import { createFlagStorage } from '../../src/services/flags';
-import { replaceJournal } from '../../src/shared/domain/changes';
+import { replaceRecords } from '../../src/shared/domain/records/changes';
+import { androidCalendar } from '../native/datePicker';
 import { NOW, userOf, type Host, type Words } from '../scenarios/user';
 import { createMemoryFiles } from '../standIns/memoryFiles';
 import { lookAtScreen } from './look';
@@ -56,11 +56,11 @@ export function userOn(device) {
   }
 
   const host: Host = {
-    async start(journal) {
+    async start(records) {
       await flagStorage.clear();
-      if (journal) {
+      if (records) {
         const { repository } = device.launch();
-        const changes = replaceJournal({ items: [], readings: [], tastings: [], ...journal });
+        const changes = replaceRecords({ items: [], readings: [], tastings: [], ...records });
         await Promise.all([
           repository.open().then(() => repository.commit(changes)),
           jest.advanceTimersByTimeAsync(0),

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import { anItem } from '../records';
 import { DAY, NOW } from '../scenarios/user';
+import { anItem } from '../support/records';
 import { phone } from './devices';
 import { moveApp, settle, userOn } from './host';
 

@@ -1,6 +1,6 @@
-import { anItem } from '../records';
 import { acceptance } from '../scenarios/acceptance';
 import { DAY, NOW } from '../scenarios/user';
+import { anItem } from '../support/records';
 import { standIns } from './devices';
 import { userOn } from './host';
 

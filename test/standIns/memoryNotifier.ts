@@ -4,7 +4,7 @@ import type {
   OpenedReminder,
   Permission,
 } from '../../src/services/notifications/notifications';
-import { createOpenings } from '../../src/services/notifications/openings';
+import { createOpenedQueue } from '../../src/services/notifications/openedQueue';
 
 const CAP = 50;
 
@@ -25,7 +25,7 @@ interface MemoryNotifier extends Notifier {
 }
 
 export function createMemoryNotifier(clock: () => number): MemoryNotifier {
-  const openings = createOpenings();
+  const openedQueue = createOpenedQueue();
   const allBut = (list: Held[], id: string) => list.filter(held => held.notificationId !== id);
 
   function recorded<A extends unknown[], R>(method: keyof Notifier, answer: (...args: A) => R) {
@@ -62,7 +62,7 @@ export function createMemoryNotifier(clock: () => number): MemoryNotifier {
     }),
     pendingIds: recorded('pendingIds', () => notifier.scheduled.map(held => held.notificationId)),
     openSettings: recorded('openSettings', () => undefined),
-    onOpen: openings.listen,
+    onOpen: openedQueue.listen,
 
     deliverDue() {
       const due = notifier.scheduled.filter(held => held.fireAt <= clock());
@@ -72,7 +72,7 @@ export function createMemoryNotifier(clock: () => number): MemoryNotifier {
     },
     open({ notificationId, itemId }) {
       notifier.showing = allBut(notifier.showing, notificationId);
-      openings.report({ notificationId, itemId });
+      openedQueue.report({ notificationId, itemId });
     },
   };
   return notifier;

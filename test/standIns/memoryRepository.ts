@@ -1,14 +1,18 @@
-import { replaceJournal, type Change } from '../../src/shared/domain/changes';
-import { DEFAULT_SETTINGS, type Entry, type Journal } from '../../src/shared/domain/records';
-import { breathe, type OnProgress } from '../../src/shared/tasks';
 import {
   StorageError,
   type Repository,
-  type Shelf,
+  type Snapshot,
   type StorageFault,
 } from '../../src/services/repository/repository';
+import { replaceRecords, type Change } from '../../src/shared/domain/records/changes';
+import {
+  DEFAULT_SETTINGS,
+  type Entry,
+  type Records,
+} from '../../src/shared/domain/records/records';
+import { yieldToScreen, type OnProgress } from '../../src/shared/tasks';
 
-type Tables = Shelf & Journal;
+type Tables = Snapshot & Records;
 
 interface MemoryRepository extends Repository {
   /** While on, every write throws and stores nothing. */
@@ -132,17 +136,17 @@ export function createMemoryRepository(): MemoryRepository {
     fault: null,
     async open() {
       // Storage that is in use is asked again and again, and makes each try wait.
-      if (repository.fault === 'inUse') await breathe();
+      if (repository.fault === 'inUse') await yieldToScreen();
       if (repository.fault) throw new StorageError(repository.fault, 'Opening is set to fail');
       const { items, settings, reminders, drafts } = tables;
       return copy({ items, settings, reminders, drafts });
     },
     readHistory: async () => history(),
-    readJournal: async () => ({ items: copy(tables.items), ...history() }),
+    readRecords: async () => ({ items: copy(tables.items), ...history() }),
     verify: async () => undefined,
     commit: async (changes, onProgress) => write(tables, changes, onProgress),
-    async recover(journal, onProgress) {
-      write(EMPTY, replaceJournal(journal), onProgress);
+    async recover(records, onProgress) {
+      write(EMPTY, replaceRecords(records), onProgress);
       if (repository.fault === 'damaged') repository.fault = null;
     },
     scrub: async () => undefined,

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Match } from '../../shared/domain/insights';
-import { dotted, formatCount } from '../../shared/domain/words';
-import { percentOf } from '../../shared/domain/yearComparison';
+import { dotted, formatCount } from '../../shared/domain/text/format';
 import { useStack } from '../../shared/navigation';
 import { EDGE, makeStyles, RADIUS, TOUCH } from '../../shared/theme/theme';
 import { Divider } from '../../shared/ui/Card';
@@ -11,6 +9,8 @@ import { Text } from '../../shared/ui/Text';
 import { TextButton } from '../../shared/ui/TextButton';
 import { Touch } from '../../shared/ui/Touch';
 import type { InsightRow } from './insightRows';
+import type { Match } from './insights';
+import { percentOf } from './yearComparison';
 
 function MatchedItem({ item, count, total }: Match): ReactElement {
   const styles = useStyles();

@@ -1,10 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelectInView } from '../../services/humidor/context';
+import { useSelectInView } from '../../services/journal/context';
 import { idOf } from '../../shared/collections';
-import { findInsights, type Insights } from '../../shared/domain/insights';
-import { countOf } from '../../shared/domain/words';
+import { countOf } from '../../shared/domain/text/format';
 import { EmptyState, Loading } from '../../shared/ui/EmptyState';
 import { TabTitle } from '../../shared/ui/headers';
 import { List } from '../../shared/ui/List';
@@ -12,6 +11,7 @@ import { Screen } from '../../shared/ui/Screen';
 import { Text } from '../../shared/ui/Text';
 import { InsightCardRow } from './InsightCardRow';
 import { insightRows, type InsightRow } from './insightRows';
+import { findInsights, type Insights } from './insights';
 
 function Unplaced({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;

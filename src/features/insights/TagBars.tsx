@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
-import type { TagAcrossYears, YearSummary } from '../../shared/domain/yearComparison';
 import { makeStyles, useTheme } from '../../shared/theme/theme';
 import { Card } from '../../shared/ui/Card';
 import { Text } from '../../shared/ui/Text';
+import type { TagAcrossYears, YearSummary } from './yearComparison';
 
 /** The part of each line's height that its bar fills. */
 const THICKNESS = 0.56;

@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useItem, useSelect, useTastings } from '../../services/humidor/context';
-import { countOf, dotted, formatAverage } from '../../shared/domain/words';
-import { compareYears, type YearSummary } from '../../shared/domain/yearComparison';
+import { useItem, useSelect, useTastings } from '../../services/journal/context';
+import { countOf, dotted, formatAverage } from '../../shared/domain/text/format';
 import type { ScreenProps } from '../../shared/navigation';
 import { Card } from '../../shared/ui/Card';
 import { EmptyState, Loading } from '../../shared/ui/EmptyState';
@@ -12,6 +11,7 @@ import { Row } from '../../shared/ui/Row';
 import { Screen } from '../../shared/ui/Screen';
 import { Text } from '../../shared/ui/Text';
 import { TagBars, useYearColor } from './TagBars';
+import { compareYears, type YearSummary } from './yearComparison';
 
 /** The chart's legend, with each year's figures. */
 function Years({ years }: { years: readonly YearSummary[] }): ReactElement {

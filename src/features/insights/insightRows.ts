@@ -1,5 +1,5 @@
-import { RATINGS_NEEDED, type Insights, type Match } from '../../shared/domain/insights';
-import { countOf, formatAverage } from '../../shared/domain/words';
+import { countOf, formatAverage } from '../../shared/domain/text/format';
+import { RATINGS_NEEDED, type Insights, type Match } from './insights';
 
 const TOP_FEW = 3;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatHumidity, humidityWarning } from '../../shared/domain/humidity';
+import { formatHumidity, humidityWarning } from '../../shared/domain/humidity/range';
 import { useTheme } from '../../shared/theme/theme';
 import { Badge } from '../../shared/ui/Badge';
 import { Icon } from '../../shared/ui/Icon';

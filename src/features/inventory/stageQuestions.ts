@@ -1,6 +1,6 @@
-import { useHumidor } from '../../services/humidor/context';
-import type { Item, Stage } from '../../shared/domain/records';
-import { movesBackward } from '../../shared/domain/stages';
+import { useJournal } from '../../services/journal/context';
+import { movesBackward } from '../../shared/domain/items/stages';
+import type { Item, Stage } from '../../shared/domain/records/records';
 import { useFeedback, type Choice } from '../../shared/ui/feedback/feedback';
 
 interface StageQuestions {
@@ -11,7 +11,7 @@ interface StageQuestions {
 }
 
 export function useStageQuestions(): StageQuestions {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { ask, confirm, attempt } = useFeedback();
   return {
     mayMove: async (item, to) =>
@@ -35,7 +35,7 @@ export function useStageQuestions(): StageQuestions {
         ? { title: 'That was the last one', message: `${name} has none left on hand.` }
         : { title: 'Is this box open now?', message: `Tasting saved. ${name} is still Aging.` };
       const stage = await ask({ ...words, choices: [...choices, { label: 'Not now' }] });
-      if (stage) await attempt(humidor.editItem(id, { stage }));
+      if (stage) await attempt(journal.editItem(id, { stage }));
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHumidor, useSelect, useToday } from '../../services/humidor/context';
+import { useJournal, useSelect, useToday } from '../../services/journal/context';
 import { dayOf, formatNearDay } from '../../shared/domain/days';
-import { dueAt, isDue } from '../../shared/domain/due';
-import type { Instant, Item } from '../../shared/domain/records';
+import type { Instant, Item } from '../../shared/domain/records/records';
+import { dueAt, isDue } from '../../shared/domain/reminders/due';
 import { DueBadge } from '../../shared/ui/Badge';
 import { Divider } from '../../shared/ui/Card';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
@@ -13,7 +13,7 @@ import { TextButton } from '../../shared/ui/TextButton';
 
 /** When an aging item was last checked, and when it is to be next. */
 export function ItemCheck({ item }: { item: Item }): ReactElement | null {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { attempt, haptic } = useFeedback();
   const today = useToday();
   const next = useSelect(({ settings }) => dueAt(item, settings));
@@ -44,7 +44,7 @@ export function ItemCheck({ item }: { item: Item }): ReactElement | null {
           label="Mark checked"
           onPress={() => {
             haptic();
-            attempt(humidor.markChecked([item.id]));
+            attempt(journal.markChecked([item.id]));
           }}
         />
       </Row>

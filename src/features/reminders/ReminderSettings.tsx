@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useHumidor, useSelect, useSelectInView } from '../../services/humidor/context';
-import type { HumidorState } from '../../services/humidor/state';
+import { useJournal, useSelect, useSelectInView } from '../../services/journal/context';
+import type { JournalState } from '../../services/journal/state';
 import { dayOf, formatNearDay } from '../../shared/domain/days';
-import { checksAhead } from '../../shared/domain/due';
-import { REMINDER_INTERVALS } from '../../shared/domain/records';
-import { countOf } from '../../shared/domain/words';
+import { REMINDER_INTERVALS } from '../../shared/domain/records/records';
+import { checksAhead } from '../../shared/domain/reminders/due';
+import { countOf } from '../../shared/domain/text/format';
 import { Card } from '../../shared/ui/Card';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 import { Segmented } from '../../shared/ui/Segmented';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
 import { Text } from '../../shared/ui/Text';
 
-function whatIsNext({ items, settings, now }: HumidorState): string {
+function whatIsNext({ items, settings, now }: JournalState): string {
   if (!settings.agingReminders) return 'Reminders are off.';
   const { due, next } = checksAhead(items, settings, now);
   const lines = [
@@ -22,7 +22,7 @@ function whatIsNext({ items, settings, now }: HumidorState): string {
 }
 
 export function ReminderSettings(): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { attempt } = useFeedback();
   const settings = useSelect(state => state.settings);
   const next = useSelectInView(whatIsNext);
@@ -33,14 +33,14 @@ export function ReminderSettings(): ReactElement {
         label="Aging reminders"
         note="A nudge to check each aging box"
         on={settings.agingReminders}
-        onChange={on => attempt(humidor.setReminders(on))}
+        onChange={on => attempt(journal.setReminders(on))}
       />
       <Segmented
         label="Time between checks"
         options={REMINDER_INTERVALS}
         labelOf={days => countOf(days, 'day')}
         value={settings.reminderIntervalDays}
-        onChoose={days => attempt(humidor.setReminderInterval(days))}
+        onChoose={days => attempt(journal.setReminderInterval(days))}
       />
       <Text variant="detail" ink="muted" aria-live="polite">
         {next}

@@ -1,26 +1,26 @@
 import { useEffect } from 'react';
-import { useHumidor } from '../../services/humidor/context';
+import { useJournal } from '../../services/journal/context';
 import { useStack } from '../../shared/navigation';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 
 /** Takes the collector to what a tapped reminder is about, and marks it checked. */
 export function useOpenedReminders(): void {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const navigation = useStack();
   const { attempt } = useFeedback();
 
   useEffect(
     () =>
-      humidor.onReminderOpened(async opened => {
-        await attempt(humidor.openReminder(opened));
+      journal.onReminderOpened(async opened => {
+        await attempt(journal.openReminder(opened));
         const { itemId } = opened;
-        if (itemId !== null && humidor.store.getState().items.has(itemId)) {
+        if (itemId !== null && journal.store.getState().items.has(itemId)) {
           // Goes on top of an open form, which stays as it is.
           navigation.navigate('ItemDetail', { itemId });
         } else {
           navigation.navigate('Tabs', { screen: 'Inventory' }, { pop: true });
         }
       }),
-    [humidor, navigation, attempt],
+    [journal, navigation, attempt],
   );
 }

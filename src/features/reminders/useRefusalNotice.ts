@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
-import { useHumidor, useSelect } from '../../services/humidor/context';
+import { useJournal, useSelect } from '../../services/journal/context';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 
 /** Explains, on whatever screen is open, why reminders had to go off. */
 export function useRefusalNotice(): void {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { confirm, tell } = useFeedback();
   const refused = useSelect(state => state.remindersRefused);
 
   useEffect(() => {
     async function explain(): Promise<void> {
-      humidor.acknowledgeRefusal();
+      journal.acknowledgeRefusal();
       const open = await confirm({
         title: "Slowleaf can't send reminders",
         message:
@@ -20,7 +20,7 @@ export function useRefusalNotice(): void {
         kind: 'main',
       });
       if (!open) return;
-      await humidor
+      await journal
         .openNotificationSettings()
         .catch(() =>
           tell(
@@ -30,5 +30,5 @@ export function useRefusalNotice(): void {
         );
     }
     if (refused) explain();
-  }, [refused, humidor, confirm, tell]);
+  }, [refused, journal, confirm, tell]);
 }

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { useHumidor } from '../../services/humidor/context';
+import { useJournal } from '../../services/journal/context';
 import { MINUTE } from '../../shared/domain/days';
 
 /** Lets items fall due while the app is open, and tops up reminders when it comes to the front. */
 export function useReminderClock(): void {
-  const { tick, syncReminders } = useHumidor();
+  const { tick, syncReminders } = useJournal();
   useEffect(() => {
     const timer = setInterval(tick, MINUTE);
     const appState = AppState.addEventListener('change', state => {

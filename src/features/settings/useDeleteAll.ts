@@ -1,13 +1,13 @@
-import { useHumidor } from '../../services/humidor/context';
+import { useJournal } from '../../services/journal/context';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 import { deviceHoldings } from './holdings';
 
 export function useDeleteAll(): () => Promise<void> {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { ask, attempt, confirm, showProgress, toast } = useFeedback();
 
   return async () => {
-    const held = deviceHoldings(await humidor.wholeState());
+    const held = deviceHoldings(await journal.wholeState());
     const meant = await confirm({
       title: 'Delete all data?',
       message: `This ${held && `deletes ${held}, and `}resets your reminders and settings.`,
@@ -23,7 +23,7 @@ export function useDeleteAll(): () => Promise<void> {
         { label: 'Delete all data', value: true, kind: 'danger' },
       ],
     });
-    if (sure && (await attempt(showProgress('Deleting', humidor.deleteAllData)))) {
+    if (sure && (await attempt(showProgress('Deleting', journal.deleteAllData)))) {
       toast('All data deleted');
     }
   };

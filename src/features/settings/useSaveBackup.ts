@@ -1,17 +1,17 @@
 import { useRef } from 'react';
 import { MAX_BACKUP_MB, tooLargeToRestore } from '../../services/backup/backupFiles';
-import { useHumidor } from '../../services/humidor/context';
+import { useJournal } from '../../services/journal/context';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 
 export function useSaveBackup(): () => Promise<void> {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { attempt, showProgress, tell, toast } = useFeedback();
   const busy = useRef(false);
 
   return async () => {
     if (busy.current) return;
     busy.current = true;
-    const file = (await attempt(showProgress('Saving a backup', humidor.saveBackup)))?.result;
+    const file = (await attempt(showProgress('Saving a backup', journal.saveBackup)))?.result;
     busy.current = false;
     if (!file) return;
     if (!tooLargeToRestore(file.bytes)) return toast('Backup saved');

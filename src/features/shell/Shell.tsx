@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useHumidor, useSelect } from '../../services/humidor/context';
+import { useJournal, useSelect } from '../../services/journal/context';
 import { Loading } from '../../shared/ui/EmptyState';
 import { CrashGuard } from './CrashGuard';
 import { Stack } from './Stack';
@@ -7,7 +7,7 @@ import { StorageFailure } from './StorageFailure';
 
 /** Opens the journal, and shows the app or what stands in its way. */
 export function Shell(): ReactElement {
-  const { load } = useHumidor();
+  const { load } = useJournal();
   const status = useSelect(state => state.status);
   useEffect(() => {
     load();

@@ -26,7 +26,7 @@ const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 const OPTIONS = { headerShown: false, presentation: COVERING.presentation };
 
 /** What goes on behind every screen while the journal is open. */
-function Errands(): null {
+function StartupEffects(): null {
   useReminderClock();
   useOpenedReminders();
   useRefusalNotice();
@@ -38,7 +38,7 @@ function Home(): ReactElement {
   return (
     <>
       <Tabs />
-      <Errands />
+      <StartupEffects />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useHumidor } from '../../services/humidor/context';
+import { useJournal } from '../../services/journal/context';
 import type { StorageFault } from '../../services/repository/repository';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState, type Notice } from '../../shared/ui/EmptyState';
@@ -33,7 +33,7 @@ const NOTICES: Record<StorageFault, Notice> = {
 
 /** Shown in place of the whole app, so that a fault is never mistaken for an empty humidor. */
 export function StorageFailure({ fault }: { fault: StorageFault }): ReactElement {
-  const { load } = useHumidor();
+  const { load } = useJournal();
   const restore = useRestore();
   return (
     <Screen>

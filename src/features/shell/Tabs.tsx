@@ -13,7 +13,7 @@ import { InsightsScreen } from '../insights/InsightsScreen';
 import { InventoryScreen } from '../inventory/list/InventoryScreen';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { SettingsScreen } from '../settings/SettingsScreen';
-import { TimelineScreen } from '../tastings/TimelineScreen';
+import { TimelineScreen } from '../tastings/timeline/TimelineScreen';
 import { inScene } from './Scene';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>();

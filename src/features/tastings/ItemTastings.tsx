@@ -1,11 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSelect, useTastings } from '../../services/humidor/context';
+import { useSelect, useTastings } from '../../services/journal/context';
 import { idOf } from '../../shared/collections';
-import { countTags, rankTags } from '../../shared/domain/flavors';
-import { averageRating } from '../../shared/domain/ratings';
-import type { Tasting } from '../../shared/domain/records';
-import { dotted, formatAverage, formatCount } from '../../shared/domain/words';
+import { countTags, rankTags } from '../../shared/domain/records/flavors';
+import type { Tasting } from '../../shared/domain/records/records';
+import { averageRating } from '../../shared/domain/tastings/ratings';
+import { dotted, formatAverage, formatCount } from '../../shared/domain/text/format';
 import { useStack } from '../../shared/navigation';
 import { makeStyles } from '../../shared/theme/theme';
 import { Loading } from '../../shared/ui/EmptyState';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_RATING } from '../../shared/domain/limits';
-import { countOf } from '../../shared/domain/words';
+import { MAX_RATING } from '../../shared/domain/records/limits';
+import { countOf } from '../../shared/domain/text/format';
 import { TOUCH, useTheme } from '../../shared/theme/theme';
 import { Icon, type IconName } from '../../shared/ui/Icon';
 import { Row } from '../../shared/ui/Row';

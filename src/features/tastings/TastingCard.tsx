@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ageAt, formatDay } from '../../shared/domain/days';
-import type { Tasting } from '../../shared/domain/records';
-import { strengthLabel } from '../../shared/domain/words';
+import type { Tasting } from '../../shared/domain/records/records';
+import { strengthLabel } from '../../shared/domain/text/format';
 import { TagBadges } from '../../shared/ui/Badge';
 import { Card } from '../../shared/ui/Card';
 import { Row } from '../../shared/ui/Row';

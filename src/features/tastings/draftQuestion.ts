@@ -1,12 +1,12 @@
-import type { HumidorState } from '../../services/humidor/state';
+import type { JournalState } from '../../services/journal/state';
 import { formatDay } from '../../shared/domain/days';
-import type { Draft } from '../../shared/domain/records';
+import type { Draft } from '../../shared/domain/records/records';
 import type { Choice, Question } from '../../shared/ui/feedback/feedback';
 
 /** Offers to resume a draft, or else one of `otherwise`. */
 export function draftQuestion<T>(
   draft: Draft,
-  { items }: HumidorState,
+  { items }: JournalState,
   otherwise: Choice<T>[],
 ): Question<T | 'resume'> {
   const what = draft.tastingId === null ? 'writing' : 'editing';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useHumidor } from '../../services/humidor/context';
+import { useJournal } from '../../services/journal/context';
 import { useStack } from '../../shared/navigation';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 import { useInView } from '../../shared/ui/inView';
@@ -7,7 +7,7 @@ import { draftQuestion } from './draftQuestion';
 
 /** Offers each draft that was there at launch, latest first, whenever this screen is on top. */
 export function useDraftOffers(): void {
-  const { store, discardDraft } = useHumidor();
+  const { store, discardDraft } = useJournal();
   const navigation = useStack();
   const { ask, attempt } = useFeedback();
   const inView = useInView();

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useHumidor } from '../../services/humidor/context';
 import { newId } from '../../services/ids';
+import { useJournal } from '../../services/journal/context';
 import { useStack } from '../../shared/navigation';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 import { draftQuestion } from './draftQuestion';
@@ -10,7 +10,7 @@ export type OpenTasting = (itemId: string, tastingId: string | null) => Promise<
 
 /** Opens the tasting form, first offering any draft of the same thing that was put off. */
 export function useOpenTasting(): OpenTasting {
-  const { store } = useHumidor();
+  const { store } = useJournal();
   const navigation = useStack();
   const { ask } = useFeedback();
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { humidity, itemLimits, tastingLimits } from '../../shared/domain/limits';
-import type { Instant, Journal } from '../../shared/domain/records';
+import { humidity, itemLimits, tastingLimits } from '../../shared/domain/records/limits';
+import type { Instant, Records } from '../../shared/domain/records/records';
 
 export const FORMAT = 'slowleaf-backup';
 export const VERSION = 1;
@@ -38,7 +38,7 @@ function written(field: string, value: unknown): unknown {
 }
 
 /** One record a line, so that the file can be read and compared by eye. */
-export function writeBackup({ items, readings, tastings }: Journal, savedAt: Instant): string {
+export function writeBackup({ items, readings, tastings }: Records, savedAt: Instant): string {
   const head = JSON.stringify({ format: FORMAT, version: VERSION, savedAt }, written).slice(1, -1);
   const lists = Object.entries<object[]>({ items, readings, tastings }).map(
     ([name, records]) =>

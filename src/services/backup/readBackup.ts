@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { chunks } from '../../shared/collections';
-import type { Entry, Journal } from '../../shared/domain/records';
-import { storableText } from '../../shared/domain/text';
-import { formatCount } from '../../shared/domain/words';
-import { breathe, type OnProgress } from '../../shared/tasks';
+import type { Entry, Records } from '../../shared/domain/records/records';
+import { storableText } from '../../shared/domain/text/clean';
+import { formatCount } from '../../shared/domain/text/format';
+import { yieldToScreen, type OnProgress } from '../../shared/tasks';
 import { BackupError } from './backupFiles';
 import { backupItem, backupReading, backupTasting, FORMAT, VERSION } from './format';
 
@@ -72,7 +72,7 @@ function inEntryOrder<T extends Entry>(noun: string, entries: T[], itemIds: Set<
 }
 
 /** Checks the whole file. Throws a BackupError that names the first thing wrong with it. */
-export async function readBackup(text: string, onProgress?: OnProgress): Promise<Journal> {
+export async function readBackup(text: string, onProgress?: OnProgress): Promise<Records> {
   const json = parseJson(text);
   if (!z.object({ format: z.literal(FORMAT) }).safeParse(json).success) {
     throw new BackupError("This file isn't a Slowleaf backup.");
@@ -102,7 +102,7 @@ export async function readBackup(text: string, onProgress?: OnProgress): Promise
       for (const value of some) records.push(checked(schema, value, place));
       done += some.length;
       onProgress?.(done / total);
-      await breathe();
+      await yieldToScreen();
     }
     refuseRepeats<{ id: string }>(noun, records, 'id');
     return records;

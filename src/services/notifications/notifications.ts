@@ -1,4 +1,4 @@
-import type { Instant } from '../../shared/domain/records';
+import type { Instant } from '../../shared/domain/records/records';
 
 export type Permission = 'granted' | 'denied';
 

@@ -9,7 +9,7 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 import { PALETTES } from '../../shared/theme/colors';
 import type { Notifier, Permission } from './notifications';
-import { createOpenings } from './openings';
+import { createOpenedQueue } from './openedQueue';
 
 const CHANNEL = { id: 'aging-reminders', name: 'Aging reminders' };
 
@@ -26,12 +26,12 @@ async function permissionIn(settings: NotificationSettings): Promise<Permission>
 
 /** Registers Notifee's event handlers, so call it once, as the entry file loads. */
 export function createNotifier(): Notifier {
-  const openings = createOpenings();
+  const openedQueue = createOpenedQueue();
 
   function report(notification: Notification | undefined): void {
     if (!notification?.id) return;
     const itemId = notification.data?.itemId;
-    openings.report({
+    openedQueue.report({
       notificationId: notification.id,
       itemId: typeof itemId === 'string' ? itemId : null,
     });
@@ -80,7 +80,7 @@ export function createNotifier(): Notifier {
           () => undefined,
         );
       }
-      return openings.listen(listener);
+      return openedQueue.listen(listener);
     },
 
     openSettings: () =>

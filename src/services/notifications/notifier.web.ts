@@ -1,5 +1,5 @@
 import type { Notifier, Permission } from './notifications';
-import { createOpenings } from './openings';
+import { createOpenedQueue } from './openedQueue';
 
 // setTimeout overflows at 24.8 days and stands still while the computer sleeps.
 const LONGEST_WAIT = 60 * 60 * 1000;
@@ -10,7 +10,7 @@ function permission(): Permission {
 
 /** Browser notifications, which fire only while the page is open. */
 export function createNotifier(): Notifier {
-  const openings = createOpenings();
+  const openedQueue = createOpenedQueue();
   const timers = new Map<string, number>();
   const showing: Notification[] = [];
 
@@ -38,7 +38,7 @@ export function createNotifier(): Notifier {
         notification.onclick = () => {
           window.focus();
           notification.close();
-          openings.report({ notificationId, itemId });
+          openedQueue.report({ notificationId, itemId });
         };
         showing.push(notification);
       }
@@ -53,7 +53,7 @@ export function createNotifier(): Notifier {
       showing.splice(0).forEach(notification => notification.close());
     },
     pendingIds: async () => [...timers.keys()],
-    onOpen: openings.listen,
+    onOpen: openedQueue.listen,
     openSettings: () => Promise.reject(new Error("A page cannot open the browser's settings")),
   };
 }

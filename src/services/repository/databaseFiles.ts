@@ -53,8 +53,8 @@ export async function journalNumber(driver: Driver): Promise<number> {
 }
 
 /** Removes the damaged files that recoveries kept. */
-export async function removeAllBut(driver: Driver, journal: number): Promise<void> {
+export async function removeAllBut(driver: Driver, kept: number): Promise<void> {
   for (const number of await fileNumbers(driver)) {
-    if (number !== journal) await driver.remove(fileName(number));
+    if (number !== kept) await driver.remove(fileName(number));
   }
 }

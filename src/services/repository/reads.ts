@@ -1,4 +1,4 @@
-import type { Entry } from '../../shared/domain/records';
+import type { Entry } from '../../shared/domain/records/records';
 import type { Connection, SqlValue } from './sql';
 import { toRecord, type Table } from './tables';
 

@@ -1,15 +1,15 @@
-import type { Change } from '../../shared/domain/changes';
+import type { Change } from '../../shared/domain/records/changes';
 import type {
   Draft,
   Item,
-  Journal,
+  Records,
   ScheduledReminder,
   Settings,
-} from '../../shared/domain/records';
+} from '../../shared/domain/records/records';
 import type { OnProgress } from '../../shared/tasks';
 
 /** What the first screen needs. */
-export interface Shelf {
+export interface Snapshot {
   items: Item[];
   settings: Settings;
   reminders: ScheduledReminder[];
@@ -18,17 +18,17 @@ export interface Shelf {
 
 export interface Repository {
   /** Opens and upgrades the storage. It may be called again after a failure. */
-  open(): Promise<Shelf>;
+  open(): Promise<Snapshot>;
   /** Reads in pages, so that writes and touches get through meanwhile. */
-  readHistory(): Promise<Omit<Journal, 'items'>>;
+  readHistory(): Promise<Omit<Records, 'items'>>;
   /** Reads all records as of one moment. */
-  readJournal(): Promise<Journal>;
+  readRecords(): Promise<Records>;
   /** Looks for damage in the parts that no read has touched. */
   verify(): Promise<void>;
   /** Stores all of the changes, or throws and stores none. */
   commit(changes: readonly Change[], onProgress?: OnProgress): Promise<void>;
   /** Starts new storage that holds this journal. The damaged file is kept, untouched. */
-  recover(journal: Journal, onProgress?: OnProgress): Promise<void>;
+  recover(records: Records, onProgress?: OnProgress): Promise<void>;
   /** Wipes, as far as it can, what deleted records left behind and any damaged file kept. */
   scrub(): Promise<void>;
 }

@@ -1,11 +1,11 @@
-import { replaceJournal } from '../../shared/domain/changes';
-import type { Journal } from '../../shared/domain/records';
+import { replaceRecords } from '../../shared/domain/records/changes';
+import type { Records } from '../../shared/domain/records/records';
 import { createQueue } from '../../shared/tasks';
 import { asStorageError, refuseIfDamaged } from './damage';
 import { connect, journalNumber, removeAllBut } from './databaseFiles';
 import { migrate, migrationSteps } from './migrations';
 import { readAll, readInPages, type Reader } from './reads';
-import { StorageError, type Repository, type Shelf } from './repository';
+import { StorageError, type Repository, type Snapshot } from './repository';
 import { inTransaction, runAtomically, type Connection, type Driver } from './sql';
 import { DRAFT, ITEM, READING, REMINDER, SETTINGS, TASTING } from './tables';
 import { statementsFor } from './writes';
@@ -21,7 +21,7 @@ async function verifyOnce(file: OpenFile): Promise<void> {
   file.verified = true;
 }
 
-async function readShelf(db: Connection): Promise<Shelf> {
+async function readSnapshot(db: Connection): Promise<Snapshot> {
   const [settings] = await readAll(db, SETTINGS);
   if (!settings) throw new StorageError('damaged', 'The settings row is missing');
   return {
@@ -32,7 +32,7 @@ async function readShelf(db: Connection): Promise<Shelf> {
   };
 }
 
-async function readHistory(db: Reader): Promise<Omit<Journal, 'items'>> {
+async function readHistory(db: Reader): Promise<Omit<Records, 'items'>> {
   return { readings: await readInPages(db, READING), tastings: await readInPages(db, TASTING) };
 }
 
@@ -66,7 +66,7 @@ export function createSqliteRepository(driver: Driver): Repository {
         file = { db: await connect(driver, number), number, verified: false };
         try {
           await migrate(file.db);
-          return await readShelf(file.db);
+          return await readSnapshot(file.db);
         } catch (error) {
           await disconnect();
           throw error;
@@ -75,7 +75,7 @@ export function createSqliteRepository(driver: Driver): Repository {
 
     readHistory: () => readHistory({ run }),
 
-    readJournal: () =>
+    readRecords: () =>
       using(({ db }) =>
         inTransaction(db, async () => ({
           items: await readAll(db, ITEM),
@@ -92,13 +92,13 @@ export function createSqliteRepository(driver: Driver): Repository {
         await runAtomically(open.db, changes.flatMap(statementsFor), onProgress);
       }),
 
-    recover: (journal, onProgress) =>
+    recover: (records, onProgress) =>
       inTurn(async () => {
         await disconnect();
         const db = await connect(driver, (await journalNumber(driver)) + 1);
-        const records = replaceJournal(journal).flatMap(statementsFor);
+        const statements = replaceRecords(records).flatMap(statementsFor);
         try {
-          await runAtomically(db, [...migrationSteps().flat(), ...records], onProgress);
+          await runAtomically(db, [...migrationSteps().flat(), ...statements], onProgress);
         } finally {
           await db.close();
         }

@@ -1,5 +1,5 @@
 import { oncePerValue } from '../../shared/collections';
-import { inTagOrder } from '../../shared/domain/flavors';
+import { inTagOrder } from '../../shared/domain/records/flavors';
 import type {
   Draft,
   Item,
@@ -7,7 +7,7 @@ import type {
   ScheduledReminder,
   Settings,
   Tasting,
-} from '../../shared/domain/records';
+} from '../../shared/domain/records/records';
 import type { Row, SqlValue } from './sql';
 
 /** How a record lies in SQLite. Columns have the names of its fields. */

@@ -1,6 +1,6 @@
 import { chunks } from '../../shared/collections';
-import type { Change } from '../../shared/domain/changes';
-import type { FlavorTag } from '../../shared/domain/flavors';
+import type { Change } from '../../shared/domain/records/changes';
+import type { FlavorTag } from '../../shared/domain/records/flavors';
 import type { Statement } from './sql';
 import {
   DRAFT,

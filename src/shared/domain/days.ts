@@ -1,6 +1,6 @@
 import moment from 'moment';
-import type { Day, Instant } from './records';
-import { countOf } from './words';
+import type { Day, Instant } from './records/records';
+import { countOf } from './text/format';
 
 export const MINUTE = moment.duration(1, 'minute').asMilliseconds();
 export const ONE_DAY = moment.duration(1, 'day').asMilliseconds();

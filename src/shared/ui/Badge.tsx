@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FlavorTag } from '../domain/flavors';
+import type { FlavorTag } from '../domain/records/flavors';
 import type { Palette } from '../theme/colors';
 import { RADIUS, useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useHumidor } from '../../../services/humidor/context';
-import { readingForm } from '../../../shared/domain/forms';
-import { USUAL_HUMIDITY } from '../../../shared/domain/humidity';
+import { useJournal } from '../../../services/journal/context';
+import { USUAL_HUMIDITY } from '../../../shared/domain/humidity/range';
+import { readingForm } from '../../../shared/domain/items/itemForm';
 import { Button } from '../../../shared/ui/Button';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { Sheet } from '../../../shared/ui/feedback/Sheet';
@@ -18,13 +18,13 @@ interface Props {
 
 // The text's state must live inside the sheet's portal, or the cursor jumps on a phone.
 function ReadingForm({ itemId, onClose }: Props): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { attempt, haptic } = useFeedback();
   const { form, save } = useCheckedForm({
     start: { pct: '' },
     schema: () => readingForm,
     async onSave({ pct }) {
-      if (!(await attempt(humidor.logHumidity(itemId, pct)))) return false;
+      if (!(await attempt(journal.logHumidity(itemId, pct)))) return false;
       haptic();
       onClose();
       return true;

@@ -1,7 +1,7 @@
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { useHumidor, useIsGone } from '../../../services/humidor/context';
-import { entriesOf } from '../../../services/humidor/state';
-import { listCounts } from '../../../shared/domain/words';
+import { useIsGone, useJournal } from '../../../services/journal/context';
+import { entriesOf } from '../../../services/journal/state';
+import { listCounts } from '../../../shared/domain/text/format';
 import { useLeaveWhen, useStack } from '../../../shared/navigation';
 import { Button } from '../../../shared/ui/Button';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
@@ -17,14 +17,14 @@ interface Props extends OverviewProps {
 }
 
 export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const navigation = useStack();
   const { confirm, attempt } = useFeedback();
   const overview = useMemo(() => <Overview itemId={itemId} Check={Check} />, [itemId, Check]);
   useLeaveWhen(useIsGone(itemId));
 
   async function remove(): Promise<void> {
-    const { items, tastings, readings } = await humidor.wholeState();
+    const { items, tastings, readings } = await journal.wholeState();
     const history = listCounts({
       tasting: entriesOf(tastings, itemId).length,
       reading: entriesOf(readings, itemId).length,
@@ -34,7 +34,7 @@ export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): Re
       message: `This deletes ${items.get(itemId)?.name}${history && ` and its ${history}`}. It can't be undone.`,
       yes: 'Delete',
     });
-    if (sure) await attempt(humidor.deleteItem(itemId));
+    if (sure) await attempt(journal.deleteItem(itemId));
   }
 
   return (

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReadings, useSelect } from '../../../services/humidor/context';
-import { countOf } from '../../../shared/domain/words';
+import { useReadings, useSelect } from '../../../services/journal/context';
+import { countOf } from '../../../shared/domain/text/format';
 import { useStack } from '../../../shared/navigation';
 import { useInView } from '../../../shared/ui/inView';
 import { Row } from '../../../shared/ui/Row';

@@ -1,9 +1,9 @@
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
-import { useHumidor, useItem, useToday } from '../../../services/humidor/context';
+import { useItem, useJournal, useToday } from '../../../services/journal/context';
 import { formatDay, timeBetween } from '../../../shared/domain/days';
-import { STAGES, type Day, type Item, type Stage } from '../../../shared/domain/records';
-import { brandAndLine } from '../../../shared/domain/words';
+import { STAGES, type Day, type Item, type Stage } from '../../../shared/domain/records/records';
+import { brandAndLine } from '../../../shared/domain/text/format';
 import { makeStyles } from '../../../shared/theme/theme';
 import { Card, Divider } from '../../../shared/ui/Card';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
@@ -20,14 +20,14 @@ import { Stepper } from './Stepper';
 const LONG_NAME = 40;
 
 function StageControl({ item }: { item: Item }): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { attempt, haptic } = useFeedback();
   const { mayMove } = useStageQuestions();
 
   async function move(stage: Stage): Promise<void> {
     if (stage === item.stage) return;
     haptic();
-    if (await mayMove(item, stage)) await attempt(humidor.editItem(item.id, { stage }));
+    if (await mayMove(item, stage)) await attempt(journal.editItem(item.id, { stage }));
   }
 
   return <Segmented label="Stage" options={STAGES} value={item.stage} onChoose={move} />;

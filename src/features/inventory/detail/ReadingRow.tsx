@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHumidor } from '../../../services/humidor/context';
+import { useJournal } from '../../../services/journal/context';
 import { dayOf, formatDay } from '../../../shared/domain/days';
-import type { Reading } from '../../../shared/domain/records';
+import type { Reading } from '../../../shared/domain/records/records';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
@@ -10,7 +10,7 @@ import { Text } from '../../../shared/ui/Text';
 import { Humidity } from '../Humidity';
 
 export const ReadingRow = memo(({ reading }: { reading: Reading }): ReactElement => {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { confirm, attempt } = useFeedback();
   const day = formatDay(dayOf(reading.recordedAt));
   const named = `the ${reading.pct}% reading of ${day}`;
@@ -18,7 +18,7 @@ export const ReadingRow = memo(({ reading }: { reading: Reading }): ReactElement
   async function remove(): Promise<void> {
     const question = { title: 'Delete this reading?', message: `This deletes ${named}.` };
     if (await confirm({ ...question, yes: 'Delete' })) {
-      await attempt(humidor.deleteReading(reading.itemId, reading.id));
+      await attempt(journal.deleteReading(reading.itemId, reading.id));
     }
   }
 

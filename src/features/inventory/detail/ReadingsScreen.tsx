@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useItem, useReadings } from '../../../services/humidor/context';
+import { useItem, useReadings } from '../../../services/journal/context';
 import { idOf } from '../../../shared/collections';
-import { countOf, dotted } from '../../../shared/domain/words';
+import { countOf, dotted } from '../../../shared/domain/text/format';
 import { useLeaveWhen, type ScreenProps } from '../../../shared/navigation';
 import { Divider } from '../../../shared/ui/Card';
 import { TopBar } from '../../../shared/ui/headers';

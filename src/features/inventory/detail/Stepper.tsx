@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useHumidor } from '../../../services/humidor/context';
-import type { Item } from '../../../shared/domain/records';
+import { useJournal } from '../../../services/journal/context';
+import type { Item } from '../../../shared/domain/records/records';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
@@ -9,13 +9,13 @@ import { Text } from '../../../shared/ui/Text';
 import { useStageQuestions } from '../stageQuestions';
 
 export function Stepper({ item }: { item: Item }): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { attempt, haptic } = useFeedback();
   const { offer } = useStageQuestions();
 
   async function step(by: number): Promise<void> {
     haptic();
-    const stepped = await attempt(humidor.stepQuantity(item.id, by));
+    const stepped = await attempt(journal.stepQuantity(item.id, by));
     if (stepped) await offer(item, stepped.result);
   }
 

@@ -1,9 +1,14 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useHumidor, useSelect } from '../../../services/humidor/context';
 import { newId } from '../../../services/ids';
+import { useJournal, useSelect } from '../../../services/journal/context';
 import { changedFields } from '../../../shared/collections';
-import { itemForm, itemInput, sameCigar, type ItemInput } from '../../../shared/domain/forms';
-import type { ById, Item, ItemFields, Stage } from '../../../shared/domain/records';
+import {
+  itemForm,
+  itemInput,
+  sameCigar,
+  type ItemInput,
+} from '../../../shared/domain/items/itemForm';
+import type { ById, Item, ItemFields, Stage } from '../../../shared/domain/records/records';
 import type { ScreenProps, StackParams } from '../../../shared/navigation';
 import { Button } from '../../../shared/ui/Button';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
@@ -17,14 +22,17 @@ import { ChosenFields } from './ChosenFields';
 import { TypedFields } from './TypedFields';
 
 /** How things stood when the form opened. */
-interface Opening {
+interface InitialValues {
   id: string;
   edited?: Item;
   start: ItemInput;
   earlier: Item[];
 }
 
-function opening(items: ById<Item>, { editId, likeId }: StackParams['ItemForm']): Opening {
+function initialValues(
+  items: ById<Item>,
+  { editId, likeId }: StackParams['ItemForm'],
+): InitialValues {
   const edited = editId ? items.get(editId) : undefined;
   const like = likeId ? items.get(likeId) : undefined;
   return {
@@ -36,26 +44,26 @@ function opening(items: ById<Item>, { editId, likeId }: StackParams['ItemForm'])
 }
 
 export function ItemFormScreen({ route, navigation }: ScreenProps<'ItemForm'>): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { attempt, toast } = useFeedback();
   const { mayMove, offer } = useStageQuestions();
   const [{ id, edited, start, earlier }] = useState(() =>
-    opening(humidor.store.getState().items, route.params),
+    initialValues(journal.store.getState().items, route.params),
   );
   const current = useSelect(state => edited && state.items.get(id));
   const saved = useRef(false);
 
   /** Answers with the stages to offer, or undefined if nothing was saved. */
   async function write(fields: ItemFields): Promise<Stage[] | undefined> {
-    if (!edited) return (await attempt(humidor.addItem(id, fields))) ? [] : undefined;
+    if (!edited) return (await attempt(journal.addItem(id, fields))) ? [] : undefined;
     const changes = changedFields<ItemFields>(edited, fields);
     if (current && changes.stage && !(await mayMove(current, changes.stage))) return undefined;
-    return (await attempt(humidor.editItem(id, changes)))?.result;
+    return (await attempt(journal.editItem(id, changes)))?.result;
   }
 
   const { form, save } = useCheckedForm({
     start,
-    schema: () => itemForm(humidor.today(), edited),
+    schema: () => itemForm(journal.today(), edited),
     async onSave(fields) {
       const stages = await write(fields);
       if (!stages) return false;

@@ -1,9 +1,9 @@
 import { useImperativeHandle, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { useHumidor } from '../../../services/humidor/context';
+import { useJournal } from '../../../services/journal/context';
 import { formatDay } from '../../../shared/domain/days';
-import type { ItemInput } from '../../../shared/domain/forms';
+import type { ItemInput } from '../../../shared/domain/items/itemForm';
 import { makeStyles, TOUCH } from '../../../shared/theme/theme';
 import { DateInput } from '../../../shared/ui/form/DateInput';
 import { errorRemark, FieldFrame, valueBox } from '../../../shared/ui/form/FieldFrame';
@@ -16,7 +16,7 @@ const LABEL = 'Purchase date';
 
 export function PurchaseDateField({ control }: { control: FormControl<ItemInput> }): ReactElement {
   const styles = useStyles();
-  const { today } = useHumidor();
+  const { today } = useJournal();
   const { field, fieldState } = useController({ control, name: 'purchaseDate' });
   const { value, onChange } = field;
   const reveal = useReveal();

@@ -1,14 +1,14 @@
 import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
-import type { ItemInput } from '../../../shared/domain/forms';
-import type { Item } from '../../../shared/domain/records';
-import { SUGGESTED_FIELDS } from '../../../shared/domain/suggestions';
+import type { ItemInput } from '../../../shared/domain/items/itemForm';
+import type { Item } from '../../../shared/domain/records/records';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
 import { TextField } from '../../../shared/ui/form/TextField';
 import type { Form } from '../../../shared/ui/form/useCheckedForm';
 import { PurchaseDateField } from './PurchaseDateField';
-import { Suggestions } from './Suggestions';
+import { SuggestionChips } from './SuggestionChips';
+import { SUGGESTED_FIELDS } from './suggestions';
 import { useOriginFill } from './useOriginFill';
 
 // Autocorrect would rewrite Spanish names.
@@ -79,7 +79,7 @@ export const TypedFields = memo(({ form, earlier, first, hasReadings }: Props): 
   function row(...names: Name[]): ReactElement {
     const suggested = SUGGESTED_FIELDS.find(name => name === active && names.includes(name));
     const suggestions = suggested && (
-      <Suggestions
+      <SuggestionChips
         key={suggested}
         control={form.control}
         field={suggested}

@@ -1,15 +1,10 @@
 import { useEffect, useState } from 'react';
 import { oncePer } from '../../../shared/collections';
-import type { ItemInput } from '../../../shared/domain/forms';
-import {
-  FILLED_FIELDS,
-  knownOrigin,
-  type FilledField,
-  type KnownOrigin,
-} from '../../../shared/domain/knownOrigin';
-import type { Item } from '../../../shared/domain/records';
-import { knownValues } from '../../../shared/domain/suggestions';
+import type { ItemInput } from '../../../shared/domain/items/itemForm';
+import type { Item } from '../../../shared/domain/records/records';
 import type { Form } from '../../../shared/ui/form/useCheckedForm';
+import { FILLED_FIELDS, knownOrigin, type FilledField, type KnownOrigin } from './knownOrigin';
+import { knownValues } from './suggestions';
 
 const brandsOf = oncePer((items: readonly Item[]) => knownValues(items, 'brand'));
 

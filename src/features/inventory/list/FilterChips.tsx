@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useHumidor, useSelect } from '../../../services/humidor/context';
-import type { Item } from '../../../shared/domain/records';
-import { formatCount } from '../../../shared/domain/words';
+import { useJournal, useSelect } from '../../../services/journal/context';
+import type { Item } from '../../../shared/domain/records/records';
+import { formatCount } from '../../../shared/domain/text/format';
 import { Chip, ChipStrip } from '../../../shared/ui/Chip';
 import { FILTERS, type Filter } from './useInventory';
 
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function FilterChips({ found, anyDue, filter, onChoose }: Props): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const reminded = useSelect(state => state.reminded !== null);
   return (
     <ChipStrip role="radiogroup" label="Filter">
@@ -23,7 +23,7 @@ export function FilterChips({ found, anyDue, filter, onChoose }: Props): ReactEl
           aria-label="From reminder, clear"
           mark="close"
           selected
-          onPress={humidor.clearReminded}
+          onPress={journal.clearReminded}
         />
       )}
       {FILTERS.filter(each => each !== 'Due' || anyDue).map(each => (

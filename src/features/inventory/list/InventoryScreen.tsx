@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { useHumidor, useSelect } from '../../../services/humidor/context';
-import type { Item } from '../../../shared/domain/records';
-import { countOf, dotted, formatCount } from '../../../shared/domain/words';
+import { useJournal, useSelect } from '../../../services/journal/context';
+import type { Item } from '../../../shared/domain/records/records';
+import { countOf, dotted, formatCount } from '../../../shared/domain/text/format';
 import { useStack } from '../../../shared/navigation';
 import { EDGE, useTheme } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
@@ -26,7 +26,7 @@ function totals(shown: readonly Item[], total: number): string {
 }
 
 export function InventoryScreen(): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const navigation = useStack();
   const { colors } = useTheme();
   const { attempt, toast } = useFeedback();
@@ -51,7 +51,7 @@ export function InventoryScreen(): ReactElement {
   if (filter === 'Due' && due.size === 0) setFilter('All');
 
   async function markAllChecked(): Promise<void> {
-    if (await attempt(humidor.markChecked(shown.map(item => item.id)))) {
+    if (await attempt(journal.markChecked(shown.map(item => item.id)))) {
       toast(`${countOf(shown.length, 'item')} marked checked`);
     }
   }
@@ -109,7 +109,7 @@ export function InventoryScreen(): ReactElement {
             kind="other"
             onPress={() => {
               showAll();
-              humidor.clearReminded();
+              journal.clearReminded();
             }}
           />
           <Button label="Add item" kind="quiet" onPress={addItem} />

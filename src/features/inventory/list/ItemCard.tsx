@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatHumidity } from '../../../shared/domain/humidity';
-import type { Item } from '../../../shared/domain/records';
-import { brandAndLine, dotted } from '../../../shared/domain/words';
+import { formatHumidity } from '../../../shared/domain/humidity/range';
+import type { Item } from '../../../shared/domain/records/records';
+import { brandAndLine, dotted } from '../../../shared/domain/text/format';
 import { makeStyles, useTheme } from '../../../shared/theme/theme';
 import { Badge, CHECK_DUE, DueBadge } from '../../../shared/ui/Badge';
 import { Card, Divider } from '../../../shared/ui/Card';

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { idOf } from '../../../shared/collections';
-import type { Item } from '../../../shared/domain/records';
+import type { Item } from '../../../shared/domain/records/records';
 import { useStack } from '../../../shared/navigation';
 import { EDGE } from '../../../shared/theme/theme';
 import { List } from '../../../shared/ui/List';

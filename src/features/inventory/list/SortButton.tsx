@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useHumidor, useSelect } from '../../../services/humidor/context';
-import { SORTS, type Sort } from '../../../shared/domain/order';
+import { useJournal, useSelect } from '../../../services/journal/context';
+import { SORTS, type Sort } from '../../../shared/domain/items/order';
 import { useTheme } from '../../../shared/theme/theme';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { IconButton } from '../../../shared/ui/IconButton';
@@ -13,7 +13,7 @@ const WORDS: Record<Sort, { short: string; full: string; order: string }> = {
 };
 
 export const SortButton = memo((): ReactElement => {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const { ask } = useFeedback();
   const { crowded } = useTheme();
   const current = useSelect(state => state.flags.sort);
@@ -30,7 +30,7 @@ export const SortButton = memo((): ReactElement => {
         ...(value === current ? { icon: 'check' } : { kind: 'other' }),
       })),
     });
-    if (sort) humidor.remember({ sort });
+    if (sort) journal.remember({ sort });
   }
 
   if (crowded) return <IconButton label="Sort" icon="swap-vertical" onPress={choose} />;

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useSelect, useSelectInView } from '../../../services/humidor/context';
-import { isDue } from '../../../shared/domain/due';
-import { sortItems } from '../../../shared/domain/order';
-import { STAGES, type Item } from '../../../shared/domain/records';
-import { searchItems } from '../../../shared/domain/search';
+import { useSelect, useSelectInView } from '../../../services/journal/context';
+import { sortItems } from '../../../shared/domain/items/order';
+import { STAGES, type Item } from '../../../shared/domain/records/records';
+import { isDue } from '../../../shared/domain/reminders/due';
+import { searchItems } from '../../../shared/domain/text/search';
 
 export const FILTERS = ['All', 'Due', ...STAGES] as const;
 export type Filter = (typeof FILTERS)[number];

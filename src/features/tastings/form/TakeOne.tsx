@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import type { TastingInput } from '../../../shared/domain/records';
+import type { TastingInput } from '../../../shared/domain/records/records';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useHumidor, useToday } from '../../../services/humidor/context';
+import { useJournal, useToday } from '../../../services/journal/context';
 import { formatDay, formatNearDay } from '../../../shared/domain/days';
-import type { Day, TastingInput } from '../../../shared/domain/records';
+import type { Day, TastingInput } from '../../../shared/domain/records/records';
 import { EDGE, makeStyles, RADIUS, TOUCH, useTheme } from '../../../shared/theme/theme';
 import { DateInput } from '../../../shared/ui/form/DateInput';
 import { errorRemark, RemarkLine, type Remark } from '../../../shared/ui/form/FieldFrame';
@@ -19,12 +19,12 @@ function dayLabel(day: Day, today: Day): string {
 export function DateChip({ form }: { form: Form<TastingInput> }): ReactElement {
   const styles = useStyles();
   const { colors, textScale } = useTheme();
-  const humidor = useHumidor();
+  const journal = useJournal();
   const value = useWatch({ control: form.control, name: 'tastedOn' });
 
   function change(day: Day): void {
     // A cigar smoked on an earlier day has most likely been counted off already.
-    if (day < value && day < humidor.today()) form.setValue('takeOne', false);
+    if (day < value && day < journal.today()) form.setValue('takeOne', false);
     form.setValue('tastedOn', day, { shouldValidate: true });
   }
 
@@ -33,7 +33,7 @@ export function DateChip({ form }: { form: Form<TastingInput> }): ReactElement {
       <DateInput
         label="Date"
         value={value}
-        today={humidor.today}
+        today={journal.today}
         onChange={change}
         style={styles.chip}
       >

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { MAX_NOTES } from '../../../shared/domain/limits';
-import type { Tasting, TastingInput } from '../../../shared/domain/records';
-import { cleanText, codePoints } from '../../../shared/domain/text';
-import { formatCount } from '../../../shared/domain/words';
+import { MAX_NOTES } from '../../../shared/domain/records/limits';
+import type { Tasting, TastingInput } from '../../../shared/domain/records/records';
+import { cleanText, codePoints } from '../../../shared/domain/text/clean';
+import { formatCount } from '../../../shared/domain/text/format';
 import { TOUCH, useTheme } from '../../../shared/theme/theme';
 import type { Remark } from '../../../shared/ui/form/FieldFrame';
 import { FormRow, useFormRoom } from '../../../shared/ui/form/FormScroll';

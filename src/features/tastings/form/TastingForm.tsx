@@ -1,11 +1,16 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useHumidor, useIsGone, useItem, useSelect } from '../../../services/humidor/context';
-import { findTasting } from '../../../services/humidor/state';
-import type { FormIdentity } from '../../../services/humidor/tastingCommands';
+import { useIsGone, useItem, useJournal, useSelect } from '../../../services/journal/context';
+import { findTasting } from '../../../services/journal/state';
+import type { FormIdentity } from '../../../services/journal/tastingCommands';
 import { changedFields } from '../../../shared/collections';
 import { formatDay } from '../../../shared/domain/days';
-import { tastingForm } from '../../../shared/domain/forms';
-import type { Item, Stage, Tasting, TastingFields as Fields } from '../../../shared/domain/records';
+import { tastingForm } from '../../../shared/domain/items/itemForm';
+import type {
+  Item,
+  Stage,
+  Tasting,
+  TastingFields as Fields,
+} from '../../../shared/domain/records/records';
 import { useStack } from '../../../shared/navigation';
 import { useTheme } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
@@ -18,7 +23,7 @@ import { useCheckedForm } from '../../../shared/ui/form/useCheckedForm';
 import { TopBar } from '../../../shared/ui/headers';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
-import { opening, previousTasting } from './opening';
+import { initialValues, previousTasting } from './initialValues';
 import { TakeOne } from './TakeOne';
 import { DateChip, DateRemark } from './TastingDate';
 import { TastingFields } from './TastingFields';
@@ -31,12 +36,12 @@ interface Props {
 }
 
 function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactElement {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const navigation = useStack();
   const { narrow, crowded } = useTheme();
   const { attempt, confirm } = useFeedback();
   const [{ edited, unchanged, start }] = useState(() =>
-    opening(humidor.store.getState(), identity, humidor.today()),
+    initialValues(journal.store.getState(), identity, journal.today()),
   );
   const previous = useSelect(state => previousTasting(state, identity));
   const itemGone = useIsGone(item.id);
@@ -46,15 +51,15 @@ function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactEle
 
   async function add(fields: Fields): Promise<void> {
     const takeOne = canTakeOne && form.getValues('takeOne');
-    const stages = await humidor.addTasting(identity, fields, takeOne);
-    if (canTakeOne && fields.tastedOn === humidor.today()) humidor.remember({ takeOne });
+    const stages = await journal.addTasting(identity, fields, takeOne);
+    if (canTakeOne && fields.tastedOn === journal.today()) journal.remember({ takeOne });
     saved.current = true;
     navigation.popTo('ItemDetail', { itemId: item.id });
     onOffer(item, stages);
   }
 
   async function edit(tasting: Tasting, fields: Fields): Promise<void> {
-    await humidor.editTasting(identity, changedFields<Fields>(tasting, fields));
+    await journal.editTasting(identity, changedFields<Fields>(tasting, fields));
     saved.current = true;
     navigation.goBack();
   }
@@ -65,7 +70,7 @@ function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactEle
       message: `This deletes the ${formatDay(tastedOn)} tasting of ${item.name}. It can't be undone.`,
       yes: 'Delete',
     });
-    if (sure) await attempt(draft.finish(() => humidor.deleteTasting(item.id, id)));
+    if (sure) await attempt(draft.finish(() => journal.deleteTasting(item.id, id)));
   }
 
   async function onSave(fields: Fields): Promise<boolean> {
@@ -74,7 +79,7 @@ function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactEle
 
   const { form, save } = useCheckedForm({
     start,
-    schema: () => tastingForm(humidor.today(), edited),
+    schema: () => tastingForm(journal.today(), edited),
     onSave,
   });
   const draft = useDraft(identity, form, unchanged);
@@ -109,7 +114,7 @@ function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactEle
         saved={saved}
         gone={itemGone || deleted}
         onDiscard={async () =>
-          !!(await attempt(draft.finish(() => humidor.discardDraft(identity.id))))
+          !!(await attempt(draft.finish(() => journal.discardDraft(identity.id))))
         }
       />
     </Screen>

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useHumidor } from '../../../services/humidor/context';
-import type { FormIdentity } from '../../../services/humidor/tastingCommands';
+import { useJournal } from '../../../services/journal/context';
+import type { FormIdentity } from '../../../services/journal/tastingCommands';
 import { differs } from '../../../shared/collections';
-import type { TastingInput } from '../../../shared/domain/records';
+import type { TastingInput } from '../../../shared/domain/records/records';
 import { coalesced, createQueue } from '../../../shared/tasks';
 import type { Form } from '../../../shared/ui/form/useCheckedForm';
 
@@ -23,7 +23,7 @@ export function useDraft(
   form: Form<TastingInput>,
   unchanged: Partial<TastingInput>,
 ): Drafting {
-  const humidor = useHumidor();
+  const journal = useJournal();
   const [failing, setFailing] = useState(false);
 
   const [{ keep, finish }] = useState(() => {
@@ -32,8 +32,8 @@ export function useDraft(
       if (finished) return;
       const input = form.getValues();
       const write = differs(input, unchanged)
-        ? humidor.keepDraft(identity, input)
-        : humidor.discardDraft(identity.id);
+        ? journal.keepDraft(identity, input)
+        : journal.discardDraft(identity.id);
       await write.then(
         () => setFailing(false),
         () => setFailing(true),

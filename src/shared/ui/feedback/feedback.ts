@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { breathe, type OnProgress } from '../../tasks';
+import { yieldToScreen, type OnProgress } from '../../tasks';
 import type { ButtonKind } from '../Button';
 import type { IconName } from '../Icon';
 
@@ -110,7 +110,7 @@ export function createFeedback(haptic: () => void): Feedback {
     async showProgress(title, job) {
       store.setState({ progress: { title, percent: null } });
       try {
-        await breathe();
+        await yieldToScreen();
         return await job(fraction => {
           const percent = Math.floor(fraction * 100);
           if (percent !== store.getState().progress?.percent) {

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { dayOf, FIRST_DAY, formatDay, localNoon } from '../../domain/days';
-import type { Day } from '../../domain/records';
+import type { Day } from '../../domain/records/records';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { useFeedback } from '../feedback/feedback';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { STRENGTHS, type Strength } from '../../domain/records';
-import { strengthLabel } from '../../domain/words';
+import { STRENGTHS, type Strength } from '../../domain/records/records';
+import { strengthLabel } from '../../domain/text/format';
 import { Segmented } from '../Segmented';
 import { FormSection } from './FormSection';
 import type { FormControl } from './useCheckedForm';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FLAVOR_CATEGORIES, inTagOrder, type FlavorTag } from '../../domain/flavors';
+import { FLAVOR_CATEGORIES, inTagOrder, type FlavorTag } from '../../domain/records/flavors';
 import { EDGE, makeStyles, TOUCH } from '../../theme/theme';
 import { Chip } from '../Chip';
 import { Text } from '../Text';

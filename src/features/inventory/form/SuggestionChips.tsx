@@ -1,0 +1,27 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { ItemInput } from '../../../shared/domain/items/itemForm';
+import type { Item } from '../../../shared/domain/records/records';
+import { Chip, ChipStrip } from '../../../shared/ui/Chip';
+import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
+import { suggest, valuesToSuggest, type SuggestedField } from './suggestions';
+
+interface Props {
+  control: FormControl<ItemInput>;
+  field: SuggestedField;
+  earlier: readonly Item[];
+  onChoose: (value: string) => void;
+}
+
+export function SuggestionChips({ control, field, earlier, onChoose }: Props): ReactElement | null {
+  const known = useMemo(() => valuesToSuggest(earlier, field), [earlier, field]);
+  const values = suggest(known, useWatch({ control, name: field }));
+  if (values.length === 0) return null;
+  return (
+    <ChipStrip role="group" label="Suggestions">
+      {values.map(value => (
+        <Chip key={value} label={value} onPress={() => onChoose(value)} />
+      ))}
+    </ChipStrip>
+  );
+}

@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { findInsights } from '../../../src/features/insights/insights';
+import { countTags } from '../../../src/shared/domain/records/flavors';
+import { byId } from '../../support/maps';
+import { anItem, aTasting } from '../../support/records';
+import { CATEGORIES, SEEDED, someTags, someTastings, TAGS } from './arbitraries';
+
+const LABELS = Object.keys(CATEGORIES);
+
+const someItem = fc.record({
+  name: fc.constantFrom('A', 'B', 'C', 'D'),
+  stage: fc.constantFrom('Aging', 'Opened', 'Finished'),
+  quantity: fc.nat(2),
+  flavorTags: someTags,
+});
+const someBox = fc.record({ item: someItem.map(anItem), tastings: someTastings(4) });
+
+function insightsOf(boxes) {
+  const tastings = new Map(boxes.map(box => [box.item.id, box.tastings]));
+  return findInsights(byId(boxes.map(box => box.item)), tastings);
+}
+
+function forAnyHumidor(check) {
+  const humidors = fc.array(someBox, { maxLength: 8 });
+  fc.assert(
+    fc.property(humidors, boxes => check(boxes, insightsOf(boxes))),
+    SEEDED,
+  );
+}
+
+const profile = ({ item, tastings }) => [item, ...tastings].flatMap(record => record.flavorTags);
+
+function score(box, label) {
+  return profile(box).filter(tag => CATEGORIES[label].includes(tag)).length / profile(box).length;
+}
+
+function listed(boxes, label) {
+  const key = ({ item }) => item.name + item.id;
+  return boxes
+    .map(box => ({ item: box.item, score: score(box, label) }))
+    .filter(match => match.score >= 0.3)
+    .sort((a, b) => b.score - a.score || (key(a) < key(b) ? -1 : 1));
+}
+
+function bestRated(boxes) {
+  let best = null;
+  for (const label of LABELS) {
+    const ratings = boxes
+      .flatMap(box => box.tastings)
+      .filter(({ flavorTags }) => flavorTags.some(tag => CATEGORIES[label].includes(tag)))
+      .flatMap(({ rating }) => rating ?? []);
+    if (ratings.length < 2) continue;
+    const mean = ratings.reduce((a, b) => a + b) / ratings.length;
+    if (!best || mean > best.mean || (mean === best.mean && ratings.length > best.ratings.length)) {
+      best = { label, mean, ratings };
+    }
+  }
+  return best;
+}
+
+const scored = matches => matches.map(({ item, count, total }) => ({ item, score: count / total }));
+
+test('a profile counts each tag as often as it occurs', () => {
+  forAnyHumidor(boxes => {
+    for (const box of boxes) {
+      const counts = [...countTags([box.item, ...box.tastings])];
+      const spelledOut = counts.flatMap(([tag, count]) => Array(count).fill(tag));
+      expect(spelledOut.sort()).toEqual(profile(box).sort());
+    }
+  });
+});
+
+test('each category lists the items that score 0.3 or more, strongest first', () => {
+  forAnyHumidor((boxes, { categories }) => {
+    expect(categories.map(({ category, matches }) => [category.label, scored(matches)])).toEqual(
+      LABELS.map(label => [label, listed(boxes, label)]),
+    );
+  });
+});
+
+test('every tagged item is listed or counted as unplaced', () => {
+  forAnyHumidor((boxes, insights) => {
+    const tagged = boxes.filter(box => profile(box).length > 0);
+    const unplaced = tagged.filter(box => LABELS.every(label => score(box, label) < 0.3));
+    expect([insights.tagged, insights.unplaced]).toEqual([tagged.length, unplaced.length]);
+  });
+});
+
+test('the best-rated category has the highest mean, and Try next comes from it', () => {
+  forAnyHumidor((boxes, { best }) => {
+    const expected = bestRated(boxes);
+    const onHand = boxes.filter(({ item }) => item.stage !== 'Finished' && item.quantity > 0);
+    expect(best && [best.category.label, best.average, scored(best.tryNext)]).toEqual(
+      expected && [expected.label, expected.mean, listed(onHand, expected.label)],
+    );
+  });
+});
+
+test('a score of exactly 0.3 is in, and one more tag from elsewhere puts it out', () => {
+  const boundary = fc.property(fc.constantFrom(...TAGS), fc.nat(29), (tag, more) => {
+    const at = LABELS.findIndex(label => CATEGORIES[label].includes(tag));
+    const other = TAGS.find(candidate => !CATEGORIES[LABELS[at]].includes(candidate));
+    const [count, total] = [3 + 3 * more, 10 + 10 * more];
+    function matchesAmong(length) {
+      const tastings = Array.from({ length }, (_, index) =>
+        aTasting({ flavorTags: [index < count ? tag : other] }),
+      );
+      return insightsOf([{ item: anItem(), tastings }]).categories[at].matches;
+    }
+    expect(matchesAmong(total)).toMatchObject([{ count, total }]);
+    expect(matchesAmong(total + 1)).toEqual([]);
+  });
+  fc.assert(boundary, SEEDED);
+});

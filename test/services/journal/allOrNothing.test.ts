@@ -1,0 +1,139 @@
+import { sampleJournal } from '../../../dev/sample/collection';
+import { aForm, CELLAR, NOW, tastingInput } from '../../support/cellar';
+import { launchOnPhone, relaunch, rowsOn, transactionOf } from '../../support/launch';
+import { itemFields, tastingFields } from '../../support/records';
+import { WRITING_COMMANDS } from './writingCommands';
+
+/** `syncReminders` writes too, but never fails, and has its own test below. */
+const OTHER_MEMBERS = [
+  'acknowledgeRefusal',
+  'clearReminded',
+  'load',
+  'onReminderOpened',
+  'openNotificationSettings',
+  'pickBackup',
+  'remember',
+  'saveBackup',
+  'store',
+  'syncReminders',
+  'tick',
+  'today',
+  'wholeState',
+];
+
+const snapshotOf = ({ phone, state, notifier }) => ({
+  rows: rowsOn(phone),
+  state: state(),
+  scheduled: notifier.scheduled,
+});
+
+/** A new reading's id is random. */
+const comparable = rows => JSON.stringify(rows).replace(/[\da-f-]{36}/g, 'random');
+
+test('every command of the humidor is either tested here or known not to write', async () => {
+  const { journal } = await launchOnPhone();
+  expect([...Object.keys(WRITING_COMMANDS), ...OTHER_MEMBERS].sort()).toEqual(
+    Object.keys(journal).sort(),
+  );
+});
+
+describe.each(Object.entries(WRITING_COMMANDS))('%s', (_, command) => {
+  let statements, before, after;
+
+  beforeAll(async () => {
+    const { phone, journal } = await launchOnPhone(CELLAR);
+    before = comparable(rowsOn(phone));
+    statements = await transactionOf(phone, () => command(journal));
+    await journal.syncReminders();
+    after = comparable(rowsOn(phone));
+  });
+
+  test('changes nothing when any one statement fails, and then works', async () => {
+    expect(after).not.toBe(before);
+    for (let nth = 1; nth <= statements.length; nth++) {
+      const app = await launchOnPhone(CELLAR);
+      const unchanged = snapshotOf(app);
+      app.phone.failStatement(nth);
+      await expect(command(app.journal)).rejects.toThrow('disk I/O error');
+      expect(snapshotOf(app)).toEqual(unchanged);
+
+      await command(app.journal);
+      await app.journal.syncReminders();
+      app.phone.restart();
+      expect(comparable(rowsOn(app.phone))).toBe(after);
+    }
+  });
+
+  test('leaves nothing if the app is killed before COMMIT, and all of it just after', async () => {
+    for (const [index, sql] of statements.entries()) {
+      const { phone, journal, notifier } = await launchOnPhone(CELLAR);
+      const killed = phone.killAfterStatement(index + 1);
+      command(journal);
+      await killed;
+      expect((await relaunch(phone, { notifier })).state().status).toBe('ready');
+      expect(comparable(rowsOn(phone))).toBe(sql === 'COMMIT' ? after : before);
+    }
+  });
+});
+
+describe('on a full disk', () => {
+  const notes = '🔥'.repeat(2000);
+
+  // Each is repeated until it has used up the room that was left inside the file.
+  test.each(
+    Object.entries({
+      addItem: (journal, n) => journal.addItem(`i${n}`, itemFields({ humidityPct: 66 })),
+      editItem: (journal, n) => journal.editItem('reserva', { humidityPct: n % 100 }),
+      logHumidity: (journal, n) => journal.logHumidity('reserva', n % 100),
+      addTasting: (journal, n) =>
+        journal.addTasting(aForm(`f${n}`), tastingFields({ notes }), true),
+      editTasting: journal => journal.editTasting(aForm('edit', 'reserva', 't1'), { notes }),
+      keepDraft: journal => journal.keepDraft(aForm('new'), tastingInput({ notes })),
+      restore: journal => journal.restore(sampleJournal('small', 1, NOW)),
+    }),
+  )('%s changes nothing, and works once there is room', async (_, command) => {
+    const app = await launchOnPhone(CELLAR);
+    const makeRoom = app.phone.fillDisk();
+    let unchanged, failure;
+    let n = 0;
+    while (!failure && ++n < 500) {
+      await app.journal.syncReminders();
+      unchanged = snapshotOf(app);
+      [{ reason: failure }] = await Promise.allSettled([command(app.journal, n)]);
+    }
+    expect(failure).toMatchObject({ message: 'database or disk is full' });
+    expect(snapshotOf(app)).toEqual(unchanged);
+
+    makeRoom();
+    await command(app.journal, n);
+    await app.journal.syncReminders();
+    expect(rowsOn(app.phone)).not.toEqual(unchanged.rows);
+    expect((await relaunch(app.phone, { notifier: app.notifier })).records()).toEqual(
+      app.records(),
+    );
+  });
+});
+
+test('half a write whose rollback failed too is not committed by a later write', async () => {
+  const { phone, journal, records } = await launchOnPhone(CELLAR);
+  phone.failStatement(5);
+  phone.failStatement(6);
+  await expect(journal.deleteItem('reserva')).rejects.toThrow();
+  expect(phone.statements.at(-1).sql).toBe('ROLLBACK');
+
+  await Promise.allSettled([journal.logHumidity('corona', 61), journal.logHumidity('corona', 62)]);
+  expect(records().items.get('corona').humidityPct).toBe(62);
+  expect((await relaunch(phone)).records()).toEqual(records());
+});
+
+test('a reminder sync that cannot store its rows leaves them for the next', async () => {
+  const { phone, journal, state } = await launchOnPhone(CELLAR);
+  await journal.setReminderInterval(90);
+  phone.failStatement(3);
+  await journal.syncReminders();
+  expect(phone.statements.map(({ sql }) => sql)).toContain('ROLLBACK');
+  expect(state().reminders.get('corona').dueAt).toBe(Date.UTC(2025, 3, 15, 12));
+  expect(rowsOn(phone).scheduled_reminder).toContainEqual(
+    expect.objectContaining({ itemId: 'corona', dueAt: Date.UTC(2025, 3, 15, 12) }),
+  );
+});

@@ -1,0 +1,213 @@
+import { replaceRecords } from '../../../src/shared/domain/records/changes';
+import { createMemoryRepository } from '../../standIns/memoryRepository';
+import {
+  aDraft,
+  aForm,
+  CELLAR,
+  DRAFTS,
+  JOURNAL,
+  NOW,
+  OTHER_JOURNAL,
+  REMINDERS_ON,
+} from '../../support/cellar';
+import { contentsOf, phoneWith } from '../../support/launch';
+import { anItem, aReading, aTasting } from '../../support/records';
+
+const aReminder = (itemId, overrides = {}) => ({
+  itemId,
+  notificationId: `for-${itemId}`,
+  fireAt: NOW + 3,
+  since: NOW + 1,
+  dueAt: NOW + 2,
+  overdue: false,
+  wording: 'Check on it',
+  announcedBy: null,
+  ...overrides,
+});
+
+const REMINDERS = [aReminder('reserva', { overdue: true, announcedBy: 'n' }), aReminder('corona')];
+const FULL = { ...JOURNAL, drafts: DRAFTS, reminders: REMINDERS, settings: REMINDERS_ON };
+const NO_RECORDS = { items: [], readings: [], tastings: [], drafts: [], reminders: [] };
+const FRESH = {
+  ...NO_RECORDS,
+  settings: { agingReminders: false, reminderIntervalDays: 60, notificationPermission: 'unknown' },
+};
+
+const [reserva, corona] = JOURNAL.items;
+const [r1, r2] = JOURNAL.readings;
+const [t1, t2, t3] = JOURNAL.tastings;
+const [newDraft, editDraft, otherDraft] = DRAFTS;
+
+describe.each([
+  ['the stand-in', async () => createMemoryRepository()],
+  ['the SQLite repository', async () => (await phoneWith()).createRepository()],
+])('%s', (_, create) => {
+  let repository;
+
+  beforeEach(async () => {
+    repository = await create();
+    await repository.open();
+  });
+
+  test('starts empty, with reminders off', async () => {
+    expect(await contentsOf(repository)).toEqual(FRESH);
+  });
+
+  test.each([1000, 1001])('reads and changes %i records of each kind at once', async count => {
+    const items = Array.from({ length: count }, () => anItem());
+    const ids = items.map(item => item.id);
+    const readings = ids.map(itemId => aReading({ itemId }));
+    const tastings = ids.map(itemId => aTasting({ itemId, flavorTags: ['Cocoa', 'Hay'] }));
+    const patch = { lastCheckedAt: NOW, flavorTags: ['Nuts'] };
+    await repository.commit([
+      ...replaceRecords({ items, readings, tastings }),
+      { kind: 'updateItems', ids, patch },
+      { kind: 'putReminders', reminders: ids.map(id => aReminder(id)) },
+      { kind: 'deleteReminders', itemIds: ids.slice(1) },
+    ]);
+    expect(await contentsOf(repository)).toEqual({
+      ...FRESH,
+      items: items.map(item => ({ ...item, ...patch })),
+      readings,
+      tastings,
+      reminders: [aReminder(ids[0])],
+    });
+  });
+
+  test('gives history in its order of entry, whatever order it came in', async () => {
+    const { items, readings, tastings } = JOURNAL;
+    await repository.commit(
+      replaceRecords({ items, readings: readings.toReversed(), tastings: tastings.toReversed() }),
+    );
+    expect(await repository.readHistory()).toEqual({ readings, tastings });
+  });
+
+  describe('with records', () => {
+    beforeEach(() =>
+      repository.commit([...CELLAR, { kind: 'putReminders', reminders: REMINDERS }]),
+    );
+
+    test('gives back every field, after a check and a scrub too', async () => {
+      await repository.verify();
+      await repository.scrub();
+      expect(await contentsOf(repository)).toEqual(FULL);
+      expect(await repository.readRecords()).toEqual(JOURNAL);
+    });
+
+    const edited = { ...t1, rating: null, notes: 'Changed', flavorTags: ['Pepper', 'Hay'] };
+    const rewritten = { ...otherDraft, notes: 'More' };
+    const moved = aReminder('corona', { fireAt: NOW + 9 });
+    const patching = patch => [
+      { kind: 'updateItems', ids: ['reserva'], patch },
+      { items: [{ ...reserva, ...patch }, corona] },
+    ];
+
+    test.each([
+      ['sets and clears fields of an item', ...patching({ quantity: 0, brand: null })],
+      ["replaces an item's tags", ...patching({ flavorTags: ['Cedar', 'Honey'] })],
+      ["clears an item's tags", ...patching({ flavorTags: [], updatedAt: NOW })],
+      [
+        'deletes an item with all that is its own',
+        { kind: 'deleteItem', id: 'reserva' },
+        {
+          items: [corona],
+          readings: [r2],
+          tastings: [t2],
+          drafts: [otherDraft],
+          reminders: [REMINDERS[1]],
+        },
+      ],
+      [
+        'deletes a reading',
+        { kind: 'deleteReading', id: 'r3', itemId: 'reserva' },
+        { readings: [r1, r2] },
+      ],
+      [
+        'edits a tasting',
+        { kind: 'updateTasting', tasting: edited },
+        { tastings: [edited, t2, t3] },
+      ],
+      [
+        'deletes a tasting with the draft that edits it',
+        { kind: 'deleteTasting', id: 't1', itemId: 'reserva' },
+        { tastings: [t2, t3], drafts: [newDraft, otherDraft] },
+      ],
+      [
+        'rewrites a draft',
+        { kind: 'putDraft', draft: rewritten },
+        { drafts: [newDraft, editDraft, rewritten] },
+      ],
+      ['deletes a draft', { kind: 'deleteDraft', id: 'new' }, { drafts: [editDraft, otherDraft] }],
+      [
+        'moves a reminder',
+        { kind: 'putReminders', reminders: [moved] },
+        { reminders: [REMINDERS[0], moved] },
+      ],
+      [
+        'deletes a reminder',
+        { kind: 'deleteReminders', itemIds: ['corona'] },
+        { reminders: [REMINDERS[0]] },
+      ],
+      ['deletes all records, but not the settings', { kind: 'deleteRecords' }, NO_RECORDS],
+      ['accepts an empty list', { kind: 'deleteReminders', itemIds: [] }, {}],
+      ['accepts deleting what is not there', { kind: 'deleteItem', id: 'gone' }, {}],
+    ])('%s, and changes nothing else', async (__, change, changed) => {
+      await repository.commit([change]);
+      expect(await contentsOf(repository)).toEqual({ ...FULL, ...changed });
+    });
+
+    const adding = tasting => ({ kind: 'addTastings', tastings: [tasting] });
+
+    test.each([
+      ['a repeated item id', { kind: 'addItems', items: [anItem({ id: 'reserva' })] }],
+      ['a repeated tasting id', adding(aTasting({ id: 't1', itemId: 'reserva' }))],
+      ['a repeated place in the order of entry', adding({ ...t1, id: 'another' })],
+      ['a tasting without its item', adding(aTasting())],
+      ['a reading without its item', { kind: 'addReadings', readings: [aReading()] }],
+      ['a reminder without its item', { kind: 'putReminders', reminders: [aReminder('gone')] }],
+      ['a draft without its item', { kind: 'putDraft', draft: aDraft(aForm('d', 'gone')) }],
+      [
+        'a draft without its tasting',
+        { kind: 'putDraft', draft: aDraft(aForm('d', 'reserva', 'gone')) },
+      ],
+    ])('refuses %s, and undoes the changes before it', async (__, change) => {
+      await expect(
+        repository.commit([{ kind: 'deleteItem', id: 'corona' }, change]),
+      ).rejects.toMatchObject({ fault: 'unavailable' });
+      expect(await repository.readRecords()).toEqual(JOURNAL);
+      expect(await contentsOf(repository)).toEqual(FULL);
+    });
+
+    test('never lets a read see part of a write', async () => {
+      const [, failed, , replaced] = await Promise.allSettled([
+        repository.commit([{ kind: 'deleteRecords' }, adding(aTasting())]),
+        repository.readRecords(),
+        repository.commit(replaceRecords(OTHER_JOURNAL)),
+        repository.readRecords(),
+      ]);
+      expect([failed.value, replaced.value]).toEqual([JOURNAL, OTHER_JOURNAL]);
+    });
+
+    test('recovers to the given journal alone, and reports progress to the end', async () => {
+      const onProgress = jest.fn();
+      await repository.recover(OTHER_JOURNAL, onProgress);
+      expect(await contentsOf(repository)).toEqual({ ...FRESH, ...OTHER_JOURNAL });
+      expect(onProgress).toHaveBeenLastCalledWith(1);
+    });
+  });
+});
+
+test("the stand-in's switches fail writes and opening", async () => {
+  const repository = Object.assign(createMemoryRepository(), {
+    failWrites: true,
+    fault: 'damaged',
+  });
+  await expect(repository.commit(CELLAR)).rejects.toThrow();
+  await expect(repository.recover(JOURNAL)).rejects.toThrow();
+  await expect(repository.open()).rejects.toMatchObject({ fault: 'damaged' });
+  expect((await repository.readRecords()).items).toEqual([]);
+
+  repository.failWrites = false;
+  await repository.recover(JOURNAL);
+  expect(await contentsOf(repository)).toEqual({ ...FRESH, ...JOURNAL });
+});

@@ -1,0 +1,138 @@
+import { yieldToScreen } from '../../../src/shared/tasks';
+import { createMemoryRepository } from '../../standIns/memoryRepository';
+import { CELLAR, JOURNAL, OTHER_JOURNAL } from '../../support/cellar';
+import { DAMAGE, PAGE, withPageFilled } from '../../support/damage';
+import { createApp, launchOnPhone, relaunch } from '../../support/launch';
+import { itemFields } from '../../support/records';
+
+let phone, whole, records;
+
+beforeEach(async () => {
+  const app = await launchOnPhone(CELLAR);
+  phone = app.phone;
+  records = app.records();
+  phone.restart();
+  whole = phone.readFile();
+});
+
+/** Fails if, at any moment of the launch, the humidor would have been drawn as empty. */
+async function launchWatched() {
+  phone.restart();
+  const app = createApp(phone.createRepository());
+  const states = [];
+  app.journal.store.subscribe(state => states.push(`${state.status} with ${state.items.size}`));
+  await app.journal.load();
+  expect(states).not.toContain('ready with 0');
+  return app;
+}
+
+async function expectWritesRefused({ journal }) {
+  await expect(journal.addItem('toro', itemFields())).rejects.toThrow();
+  await expect(journal.deleteAllData()).rejects.toThrow();
+}
+
+function expectOnlyFile(bytes) {
+  expect(phone.files()).toEqual(['slowleaf-1.db']);
+  expect(phone.readFile().equals(bytes)).toBe(true);
+}
+
+async function expectWholeOnRetry(app) {
+  await app.journal.load();
+  expect(app.state().status).toBe('ready');
+  expect(app.records()).toEqual(records);
+}
+
+const after = sql => () => {
+  phone.query(sql);
+  return phone.readFile();
+};
+
+test.each([
+  ...Object.entries(DAMAGE).map(([name, spoil]) => [name, 'damaged', spoil]),
+  ['a table missing', 'damaged', after('DROP TABLE tasting_tag')],
+  ['its settings missing', 'damaged', after('DELETE FROM settings')],
+  ['its format number wiped', 'damaged', after('PRAGMA user_version = 0')],
+  ['a negative format number', 'damaged', after('PRAGMA user_version = -1')],
+  ['the format of a later version', 'newer', after('PRAGMA user_version = 99')],
+])('a file with %s is reported as %s, and left as it is', async (_, status, spoil) => {
+  const spoiled = spoil(phone);
+  phone.putFile(spoiled);
+  const app = await launchWatched();
+  expect(app.state().status).toBe(status);
+  await expectWritesRefused(app);
+  await app.journal.load();
+  expect(app.state().status).toBe(status);
+  expectOnlyFile(spoiled);
+
+  phone.putFile(whole);
+  await expectWholeOnRetry(app);
+});
+
+test.each([0x00, 0xff])('any one page filled with the byte %i is found', async byte => {
+  for (let page = 1; page <= whole.length / PAGE; page++) {
+    const spoiled = withPageFilled(whole, page, byte);
+    phone.putFile(spoiled);
+    expect([page, (await launchWatched()).state().status]).toEqual([page, 'damaged']);
+    expectOnlyFile(spoiled);
+  }
+});
+
+test('a file of zero bytes, as a killed first launch leaves, starts a new journal', async () => {
+  phone.putFile(Buffer.alloc(0));
+  const { status, items } = (await relaunch(phone)).state();
+  expect([status, items.size]).toEqual(['ready', 0]);
+});
+
+test('a file that will not open is left as it is, even by a restore', async () => {
+  phone.canOpen = () => false;
+  const app = await launchWatched();
+  expect(app.state().status).toBe('unavailable');
+
+  phone.canOpen = () => true;
+  await expectWritesRefused(app);
+  await expect(app.journal.restore(OTHER_JOURNAL)).rejects.toThrow();
+  await expect(app.journal.saveBackup()).rejects.toThrow();
+  expectOnlyFile(whole);
+  await expectWholeOnRetry(app);
+});
+
+test('a file from a later version is not replaced by a restore', async () => {
+  const newer = after('PRAGMA user_version = 99')();
+  await expect((await launchWatched()).journal.restore(OTHER_JOURNAL)).rejects.toThrow();
+  expectOnlyFile(newer);
+});
+
+test('a passing error at any statement of the launch is not taken for damage', async () => {
+  phone.statements.length = 0;
+  await relaunch(phone);
+  const { length } = phone.statements;
+  expect(length).toBeGreaterThan(5);
+  for (let nth = 1; nth <= length; nth++) {
+    phone.failStatement(nth);
+    const app = await launchWatched();
+    expect(app.state().status).toBe('unavailable');
+    expectOnlyFile(whole);
+    await expectWholeOnRetry(app);
+  }
+});
+
+test('trying again twice at once loads each record once', async () => {
+  const app = await launchWatched();
+  const first = app.journal.load();
+  await yieldToScreen();
+  await Promise.all([first, expectWholeOnRetry(app)]);
+});
+
+test('storage that is in use opens by itself once it is free', async () => {
+  const repository = createMemoryRepository();
+  await repository.commit(CELLAR);
+  repository.fault = 'inUse';
+  const { journal, state } = createApp(repository);
+  const loading = journal.load();
+  await new Promise(resolve =>
+    journal.store.subscribe(({ status }) => status === 'inUse' && resolve()),
+  );
+  repository.fault = null;
+  await loading;
+  expect([...state().items.values()]).toEqual(JOURNAL.items);
+});
