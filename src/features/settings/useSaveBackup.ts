@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { MAX_BACKUP_MB, tooLargeToRestore } from '../../services/backup/backupFiles';
 import { useJournal } from '../../services/journal/context';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
@@ -6,13 +5,9 @@ import { useFeedback } from '../../shared/ui/feedback/feedback';
 export function useSaveBackup(): () => Promise<void> {
   const journal = useJournal();
   const { attempt, showProgress, tell, toast } = useFeedback();
-  const busy = useRef(false);
 
   return async () => {
-    if (busy.current) return;
-    busy.current = true;
     const file = (await attempt(showProgress('Saving a backup', journal.saveBackup)))?.result;
-    busy.current = false;
     if (!file) return;
     if (!tooLargeToRestore(file.bytes)) return toast('Backup saved');
     await tell(

@@ -2,10 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InViewContext } from '../../shared/ui/inView';
+import { useShieldOnChange } from '../../shared/ui/taps/tapGuard';
 import { COVERING } from './covering';
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const inView = useIsFocused();
+  useShieldOnChange(inView);
   return (
     <View style={[styles.scene, !inView && styles.covered]}>
       <InViewContext value={inView}>{children}</InViewContext>
@@ -13,7 +15,7 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** A navigator's `screenLayout`. It tells each screen whether it is in view. */
+/** A navigator's `screenLayout`. It tells each screen whether it is in view, and guards it from stray taps. */
 export function inScene({ children }: { children: ReactNode }): ReactElement {
   return <Scene>{children}</Scene>;
 }

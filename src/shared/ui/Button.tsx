@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
 import { makeStyles, RADIUS, useTheme } from '../theme/theme';
 import type { IconName } from './Icon';
+import { usePress } from './taps/usePress';
 
 const MODES = { main: 'contained', danger: 'contained', other: 'outlined', quiet: 'text' } as const;
 export type ButtonKind = keyof typeof MODES;
@@ -20,7 +21,7 @@ export function Button({ label, onPress, kind = 'main', icon }: Props): ReactEle
     <PaperButton
       mode={MODES[kind]}
       icon={icon}
-      onPress={() => onPress()}
+      onPress={usePress(onPress)}
       accessibilityLabel={label}
       buttonColor={kind === 'danger' ? colors.error : undefined}
       // The label has one line, and past this it would be cut.

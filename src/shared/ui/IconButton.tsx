@@ -1,25 +1,20 @@
 import type { ReactElement } from 'react';
 import { makeStyles, TOUCH, useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
-import { Touch } from './Touch';
+import { Touch, type TouchProps } from './Touch';
 
-interface Props {
+interface Props extends Pick<TouchProps, 'onPress' | 'repeats'> {
   label: string;
   icon: IconName;
-  onPress: () => void;
   look?: 'plain' | 'ringed' | 'faint';
 }
 
-export function IconButton({ label, icon, onPress, look = 'plain' }: Props): ReactElement {
+export function IconButton({ label, icon, look = 'plain', ...props }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const faint = look === 'faint';
   return (
-    <Touch
-      aria-label={label}
-      onPress={() => onPress()}
-      style={[styles.button, look === 'ringed' && styles.ring]}
-    >
+    <Touch aria-label={label} {...props} style={[styles.button, look === 'ringed' && styles.ring]}>
       <Icon name={icon} size={faint ? 18 : 24} color={faint ? colors.muted : colors.text} />
     </Touch>
   );

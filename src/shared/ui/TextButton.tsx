@@ -15,7 +15,7 @@ interface Props extends Pick<TouchProps, 'aria-label' | 'aria-expanded' | 'acces
 export function TextButton({ label, onPress, icon, ...props }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touch aria-label={label} {...props} onPress={() => onPress()} style={styles.button}>
+    <Touch aria-label={label} {...props} onPress={onPress} style={styles.button}>
       {icon && <Icon name={icon} size={18} color={colors.primary} />}
       <Text variant="strong" ink="primary">
         {label}

@@ -8,6 +8,8 @@ import { COLUMN, createTheme, makeStyles, ThemeContext } from '../theme/theme';
 import { createFeedback, FeedbackContext, useFeedbackState } from './feedback/feedback';
 import { FeedbackSheets } from './feedback/FeedbackSheets';
 import { Icon, type IconName } from './Icon';
+import { createTapGuard, TapGuardContext } from './taps/tapGuard';
+import { TapShield } from './taps/TapShield';
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }): ReactElement => (
@@ -34,7 +36,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The theme, the safe area, and the questions and toasts that every screen shares. */
+/** The theme, the safe area, the tap guard, and the questions and toasts that every screen shares. */
 export function UiProvider({ haptic, children }: Props): ReactElement {
   const dark = useColorScheme() === 'dark';
   const textScale = useTextScale();
@@ -42,17 +44,22 @@ export function UiProvider({ haptic, children }: Props): ReactElement {
   const theme = useMemo(() => createTheme(dark, textScale, width), [dark, textScale, width]);
   const forPaper = useMemo(() => paperTheme(theme), [theme]);
   const [feedback] = useState(() => createFeedback(haptic));
+  const [tapGuard] = useState(createTapGuard);
 
   // Paper draws sheets at its own provider, so whatever they need must be above that.
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeContext value={theme}>
         <FeedbackContext value={feedback}>
-          <PaperProvider theme={forPaper} settings={PAPER_SETTINGS}>
-            <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-            <Column>{children}</Column>
-            <FeedbackSheets />
-          </PaperProvider>
+          <TapGuardContext value={tapGuard}>
+            <TapShield>
+              <PaperProvider theme={forPaper} settings={PAPER_SETTINGS}>
+                <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+                <Column>{children}</Column>
+                <FeedbackSheets />
+              </PaperProvider>
+            </TapShield>
+          </TapGuardContext>
         </FeedbackContext>
       </ThemeContext>
     </SafeAreaProvider>

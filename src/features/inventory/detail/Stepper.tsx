@@ -21,7 +21,13 @@ export function Stepper({ item }: { item: Item }): ReactElement {
 
   return (
     <Row gap={0}>
-      <IconButton label="Decrease quantity" icon="minus" look="ringed" onPress={() => step(-1)} />
+      <IconButton
+        label="Decrease quantity"
+        icon="minus"
+        look="ringed"
+        repeats
+        onPress={() => step(-1)}
+      />
       <Text
         variant="name"
         role="status"
@@ -31,7 +37,13 @@ export function Stepper({ item }: { item: Item }): ReactElement {
       >
         {item.quantity}
       </Text>
-      <IconButton label="Increase quantity" icon="plus" look="ringed" onPress={() => step(1)} />
+      <IconButton
+        label="Increase quantity"
+        icon="plus"
+        look="ringed"
+        repeats
+        onPress={() => step(1)}
+      />
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import type { ItemInput } from '../../../shared/domain/items/itemForm';
 import type { Item } from '../../../shared/domain/records/records';
 import { Chip, ChipStrip } from '../../../shared/ui/Chip';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
+import { useShieldOnChange } from '../../../shared/ui/taps/tapGuard';
 import { suggest, valuesToSuggest, type SuggestedField } from './suggestions';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 export function SuggestionChips({ control, field, earlier, onChoose }: Props): ReactElement | null {
   const known = useMemo(() => valuesToSuggest(earlier, field), [earlier, field]);
   const values = suggest(known, useWatch({ control, name: field }));
+  useShieldOnChange(values.join());
   if (values.length === 0) return null;
   return (
     <ChipStrip role="group" label="Suggestions">

@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EDGE, makeStyles } from '../../theme/theme';
+import { useShieldOnChange } from '../taps/tapGuard';
 import { Text } from '../Text';
 import { useFeedback } from './feedback';
 import { Overlay, readFromHere, type OverlayProps } from './Overlay';
@@ -13,6 +14,7 @@ export function Sheet({ title, onClose, children }: OverlayProps): ReactElement 
   const { bottom } = useSafeAreaInsets();
   const { store } = useFeedback();
   const heading = useRef<NativeText>(null);
+  useShieldOnChange();
 
   useLayoutEffect(() => {
     const count = (step: number): void =>

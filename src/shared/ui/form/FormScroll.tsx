@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EDGE, makeStyles } from '../../theme/theme';
+import { useTapGuard } from '../taps/tapGuard';
 
 const MARGIN = 8;
 
@@ -50,6 +51,7 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
   const followed = useRef<View>(null);
   const view = useRef<Span>({ top: 0, height: Infinity }).current;
   const [room, setRoom] = useState(Infinity);
+  const { shieldLastTap } = useTapGuard();
 
   const [follower] = useState((): Follower => {
     function follow(row: View | null): void {
@@ -57,7 +59,9 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
       if (!content.current) return;
       row?.measureLayout(content.current, (_left, top, _width, height) => {
         const y = offsetToShow({ top, height }, view);
-        if (y !== view.top) scroll.current?.scrollTo({ y, animated: false });
+        if (y === view.top) return;
+        shieldLastTap();
+        scroll.current?.scrollTo({ y, animated: false });
       });
     }
     return { follow, resized: row => row === followed.current && follow(row) };
