@@ -1,5 +1,14 @@
+// Reminders go by the local hour. Tests that are about time zones set their own.
+process.env.TZ = 'UTC';
+
 /** These ship their source, or ES modules. */
-const UNTRANSPILED = ['@?react-native', '@react-navigation', '@notifee', '@shopify/flash-list'];
+const UNTRANSPILED = [
+  '@?react-native',
+  '@react-navigation',
+  '@notifee',
+  '@shopify/flash-list',
+  '@exodus',
+];
 
 const project = (platform, tests) => ({
   displayName: platform,
@@ -13,6 +22,7 @@ const project = (platform, tests) => ({
     './test/native/install.ts',
     '@shopify/flash-list/jestSetup',
   ],
+  setupFilesAfterEnv: ['./test/setup/reports.ts'],
 });
 
 module.exports = {

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
-import { writeBackup } from '../../src/services/backup/format';
+import { writeBackup } from '../../src/services/backup/writeBackup';
 import type { Records } from '../../src/shared/domain/records/records';
+import { backupOf } from '../sample/backup';
 import { databaseIdle } from './database';
 
 /** A string must match in full. */
@@ -16,9 +17,11 @@ export interface Hands {
   tap(...names: Words[]): Promise<void>;
   type(values: Record<string, string>): Promise<void>;
   see(words: Words): Promise<void>;
+  /** Taps the button, and answers the file dialog that it opens. */
+  pickFile(button: string, name: string, contents: string | Buffer): Promise<void>;
   pickBackup(text: string): Promise<void>;
   /** Restores the journal from Settings, and comes back to Inventory. */
-  restore(records: Records): Promise<void>;
+  restore(records: Partial<Records>): Promise<void>;
 }
 
 /** The page's context must be under `watchDatabase`. */
@@ -40,15 +43,15 @@ export function handsOn(page: Page): Hands {
       for (const [label, value] of Object.entries(values)) await hands.field(label).fill(value);
     },
     see: words => hands.text(words).first().waitFor(),
-    async pickBackup(text) {
+    async pickFile(button, name, contents) {
       const choosing = page.waitForEvent('filechooser');
-      await hands.tap('Restore a backup');
-      const file = { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) };
-      await (await choosing).setFiles(file);
+      await hands.tap(button);
+      await (await choosing).setFiles({ name, mimeType: '', buffer: Buffer.from(contents) });
     },
+    pickBackup: text => hands.pickFile('Restore a backup', 'backup.json', text),
     async restore(records) {
       await hands.tap('Settings');
-      await hands.pickBackup(writeBackup(records, 0));
+      await hands.pickBackup(writeBackup(backupOf(records, 0)));
       await hands.tap('Replace');
       await hands.see('Backup restored');
       await hands.tap('Inventory');

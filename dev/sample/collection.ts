@@ -1,29 +1,46 @@
-import { dayOf } from '../../src/shared/domain/days';
+import { idOf } from '../../src/shared/collections';
+import { dayOf, type Instant } from '../../src/shared/domain/days';
+import { withLatestHumidity } from '../../src/shared/domain/humidity/readings';
+import { BLANK_ITEM } from '../../src/shared/domain/items/itemFields';
+import type { Reading, Round, Tasting } from '../../src/shared/domain/records/entries';
 import {
   FLAVOR_CATEGORIES,
   FLAVOR_TAGS,
   inTagOrder,
   type FlavorTag,
 } from '../../src/shared/domain/records/flavors';
-import {
-  STRENGTHS,
-  type Instant,
-  type Item,
-  type Reading,
-  type Records,
-  type Tasting,
-} from '../../src/shared/domain/records/records';
+import type { Item } from '../../src/shared/domain/records/item';
+import { STRENGTHS } from '../../src/shared/domain/records/limits';
+import { NO_RECORDS, type Records } from '../../src/shared/domain/records/records';
 import { createDice, type Dice } from './random';
-import { EPITHETS, LEAVES, LINES, LONG_ENDING, MAKERS, REMARKS, SHAPES } from './vocabulary';
+import {
+  BOX_NOTES,
+  EPITHETS,
+  LEAVES,
+  LINES,
+  LOCATIONS,
+  LONG_ENDING,
+  MAKERS,
+  REMARKS,
+  SHAPES,
+} from './vocabulary';
 
 const DAY = 86_400_000;
 const TEN_YEARS = 3652;
 
-/** `favorite` is the part of the history that belongs to one much-tasted item. */
+/**
+ * `favorite` is the part of the history that belongs to one much-tasted item.
+ * `inRounds` is how many boxes have had ten years of weekly rounds.
+ */
 const SIZES = {
-  small: { items: 20, tastings: 50, favorite: { tastings: 10, readings: 10 } },
-  large: { items: 500, tastings: 5000, favorite: { tastings: 500, readings: 1000 } },
-  tenfold: { items: 5000, tastings: 50_000, favorite: { tastings: 500, readings: 1000 } },
+  small: { items: 20, tastings: 50, inRounds: 8, favorite: { tastings: 10, readings: 10 } },
+  large: { items: 500, tastings: 5000, inRounds: 100, favorite: { tastings: 500, readings: 1000 } },
+  tenfold: {
+    items: 5000,
+    tastings: 50_000,
+    inRounds: 100,
+    favorite: { tastings: 500, readings: 1000 },
+  },
 };
 export type Size = keyof typeof SIZES;
 export const SIZE_NAMES = Object.keys(SIZES) as Size[];
@@ -62,8 +79,10 @@ function makeItem(dice: Dice, now: Instant, daysOwned: number): Item {
   const bought = now - daysOwned * DAY;
   const stage = dice.pick(['Aging', 'Aging', 'Aging', 'Opened', 'Opened', 'Finished'] as const);
   return {
+    ...BLANK_ITEM,
     id: makeId(dice),
     name: makeName(dice),
+    vitola: mostly(dice.pick(SHAPES)),
     brand: maker.brand,
     line: mostly(dice.pick(LINES)),
     factory: mostly(maker.factory),
@@ -71,7 +90,9 @@ function makeItem(dice: Dice, now: Instant, daysOwned: number): Item {
     productionYear: mostly(new Date(bought).getFullYear() - dice.between(0, 3)),
     wrapper: mostly(dice.pick(LEAVES)),
     binder: mostly(dice.pick(LEAVES)),
-    humidityPct: null,
+    priceEach: mostly(`$${dice.between(6, 40)}.${dice.pick(['00', '25', '50'])}`),
+    location: dice.pick(LOCATIONS.slice(1)),
+    notes: dice.chance(25) ? dice.pick(BOX_NOTES) : null,
     quantity: stage === 'Finished' ? 0 : dice.between(1, 25),
     purchaseDate: mostly(dayOf(bought)),
     stage,
@@ -105,14 +126,26 @@ export function sampleJournal(size: Size, seed: number, now: Instant): Records {
     }).sort((a, b) => a.at - b.at);
   }
 
+  const items = [favorite, ...others];
+  const inRounds = items.filter(item => item.stage !== 'Finished').slice(0, counts.inRounds);
+  const [location] = LOCATIONS;
+  for (const item of inRounds) item.location = location;
+  const itemIds = inRounds.map(idOf).sort();
+  const weeks = Array.from({ length: 520 }, (_, week) => ({
+    item: null,
+    at: now - (7 * week + 4) * DAY,
+  }));
+
   let entryOrder = 0;
-  const readings = history(counts.favorite.readings, 2 * others.length).map(
-    ({ item, at }): Reading => {
-      item.humidityPct = dice.chance(80) ? dice.between(64, 72) : dice.between(560, 790) / 10;
-      const entry = { id: makeId(dice), itemId: item.id, entryOrder: ++entryOrder };
-      return { ...entry, pct: item.humidityPct, recordedAt: at };
-    },
-  );
+  const readings: Reading[] = [];
+  const rounds: Round[] = [];
+  const measured = [...history(counts.favorite.readings, 2 * others.length), ...weeks];
+  for (const { item, at } of measured.sort((a, b) => a.at - b.at)) {
+    const entry = { id: makeId(dice), entryOrder: ++entryOrder, recordedAt: at };
+    const pct = dice.chance(item ? 80 : 97) ? dice.between(65, 71) : dice.between(560, 790) / 10;
+    if (item) readings.push({ ...entry, pct, itemId: item.id });
+    else rounds.push({ ...entry, pct, location, itemIds });
+  }
   const tastings = history(
     counts.favorite.tastings,
     counts.tastings - counts.favorite.tastings,
@@ -125,7 +158,14 @@ export function sampleJournal(size: Size, seed: number, now: Instant): Records {
     flavorTags: makeTags(dice, item.flavorTags),
     rating: dice.chance(90) ? dice.pick([2, 3, 3, 4, 4, 4, 5, 5]) : null,
     notes: makeNotes(dice),
+    tookOne: false,
     createdAt: at,
   }));
-  return { items: [favorite, ...others], readings, tastings };
+  return {
+    ...NO_RECORDS,
+    items: withLatestHumidity(items, [...readings, ...rounds]),
+    readings,
+    rounds,
+    tastings,
+  };
 }

@@ -1,5 +1,7 @@
+import type { Instant } from '../../src/shared/domain/days';
 import { FLAVOR_TAGS } from '../../src/shared/domain/records/flavors';
-import type { Instant, Item, Records } from '../../src/shared/domain/records/records';
+import type { Item } from '../../src/shared/domain/records/item';
+import { NO_RECORDS, type Records } from '../../src/shared/domain/records/records';
 import { sampleJournal } from './collection';
 import { LONG_ENDING, REMARKS } from './vocabulary';
 
@@ -18,6 +20,10 @@ export function extremeJournal(now: Instant): Records {
     country: 'Dominican Republic',
     productionYear: year - 12,
     wrapper: longest('Connecticut Broadleaf'),
+    vitola: longest('Gran Corona'),
+    location: longest('The cabinet in the study'),
+    priceEach: 'CHF 9,999,999.99',
+    notes: REMARKS.join('\n'),
     quantity: 999,
     stage: 'Aging',
     lastCheckedAt: null,
@@ -25,6 +31,7 @@ export function extremeJournal(now: Instant): Records {
   };
   const unbroken = 'W'.repeat(80);
   return {
+    ...NO_RECORDS,
     items: [
       wordy,
       { ...wordy, id: items[1].id, name: unbroken, factory: unbroken, lastCheckedAt: now },

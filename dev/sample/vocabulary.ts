@@ -77,3 +77,11 @@ export const REMARKS = [
   'The last inch turned bitter, so I let it go.',
   'Best of the box so far 🙂',
 ];
+
+export const LOCATIONS = ['Cabinet', 'Desktop', 'Travel case'];
+
+export const BOX_NOTES = [
+  'Box code RAT NOV 22. Keep two for later.',
+  'A birthday present.',
+  'Two wrappers cracked at the foot.',
+];

@@ -1,6 +1,7 @@
-import { writeBackup } from '../../src/services/backup/format';
+import { writeBackup } from '../../src/services/backup/writeBackup';
 import { denyNotifications } from '../browser/chromium';
 import { failWrites, sql } from '../browser/database';
+import { backupOf } from '../sample/backup';
 import { FAVORITE, sampleJournal } from '../sample/collection';
 import { extremeJournal } from '../sample/extremes';
 import { NOW, type Guide } from './guide';
@@ -114,7 +115,7 @@ async function plain({ page, tap, see, stop, scroll, ...hands }: Guide): Promise
   await tap('Settings', 'Aging reminders');
   await see(/Next check/);
   await stop('settings');
-  await hands.pickBackup(writeBackup(SAMPLE, NOW));
+  await hands.pickBackup(writeBackup(backupOf(SAMPLE, NOW)));
   await see('Restore this backup?');
   await stop('restore');
   await tap('Cancel', 'Delete all data');
@@ -165,7 +166,7 @@ async function faults({ page, tap, type, see, stop, ...hands }: Guide): Promise<
   await tap('Open settings');
   await stop('system-settings');
   await tap('OK');
-  await hands.pickBackup(writeBackup(SAMPLE, NOW).slice(0, 900));
+  await hands.pickBackup(writeBackup(backupOf(SAMPLE, NOW)).slice(0, 900));
   await see("Couldn't restore");
   await stop('bad-backup');
   await failWrites(page, true);
@@ -187,7 +188,7 @@ async function faults({ page, tap, type, see, stop, ...hands }: Guide): Promise<
   await page.reload();
   await see('Your journal is damaged');
   await stop('damaged');
-  await hands.pickBackup(writeBackup(SAMPLE, NOW));
+  await hands.pickBackup(writeBackup(backupOf(SAMPLE, NOW)));
   await tap('Replace');
   await see('Backup restored');
   await sql(page, 'PRAGMA user_version = 99');

@@ -1,4 +1,4 @@
-import { createBackupFiles } from './backup/files';
+import { createFiles } from './files/deviceFiles';
 import { createFlagStorage } from './flags';
 import type { LaunchSettings } from './journal/launchSettings';
 import { createNotifier } from './notifications/notifier';
@@ -11,7 +11,7 @@ export function deviceSettings(): LaunchSettings {
     repository: createSqliteRepository(createDriver()),
     notifier: createNotifier(),
     flagStorage: createFlagStorage(),
-    files: createBackupFiles(),
+    files: createFiles(),
     clock: () => Date.now(),
   };
 }

@@ -1,14 +1,20 @@
 export const idOf = (record: { id: string }): string => record.id;
 
+export function addToGroup<K, T>(groups: Map<K, T[]>, key: K, value: T): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
+}
+
 export function groupBy<T, K>(values: Iterable<T>, keyOf: (value: T) => K): Map<K, T[]> {
   const groups = new Map<K, T[]>();
-  for (const value of values) {
-    const key = keyOf(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
+  for (const value of values) addToGroup(groups, keyOf(value), value);
   return groups;
+}
+
+/** The values under these keys, leaving out the keys that have none. */
+export function valuesAt<T>(map: ById<T>, keys: readonly string[]): T[] {
+  return keys.map(key => map.get(key)).filter(value => value !== undefined);
 }
 
 export function chunks<T>(values: readonly T[], size: number): T[][] {
@@ -58,3 +64,26 @@ export function oncePer<K extends object, V>(derive: Derive<K, V>): Derive<K, V>
 export function oncePerValue<V>(derive: Derive<Plain, V>): Derive<Plain, V> {
   return remembering(new Map<Plain, V>(), derive);
 }
+
+export function keysOf<T extends object>(record: T): (keyof T & string)[] {
+  return Object.keys(record) as (keyof T & string)[];
+}
+
+/** An object with a value for each of the keys. */
+export function fromKeys<K extends string, V>(
+  keys: readonly K[],
+  valueOf: (key: K) => V,
+): Record<K, V> {
+  return Object.fromEntries(keys.map(key => [key, valueOf(key)])) as Record<K, V>;
+}
+
+export function pick<T, K extends keyof T & string>(record: T, keys: readonly K[]): Pick<T, K> {
+  return fromKeys(keys, key => record[key]) as Pick<T, K>;
+}
+
+export function compare<T extends string | number>(a: T, b: T): number {
+  if (a === b) return 0;
+  return a < b ? -1 : 1;
+}
+
+export type ById<T> = ReadonlyMap<string, T>;

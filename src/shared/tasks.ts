@@ -29,3 +29,29 @@ export function yieldToScreen(): Promise<void> {
 
 /** Told how far a long job has come, from 0 to 1. */
 export type OnProgress = (fraction: number) => void;
+
+/** Half a frame at 60 a second. */
+const WORK_TIME = 8;
+const VALUES_PER_STEP = 50;
+
+/** Visits every value, and yields to the screen often enough that it keeps drawing. */
+export async function inSlices<T>(
+  values: readonly T[],
+  visit: (value: T, index: number) => void,
+  onProgress?: OnProgress,
+): Promise<void> {
+  let since = Date.now();
+  for (let index = 0; index < values.length;) {
+    const end = Math.min(index + VALUES_PER_STEP, values.length);
+    for (; index < end; index += 1) visit(values[index], index);
+    onProgress?.(index / values.length);
+    if (Date.now() - since < WORK_TIME) continue;
+    await yieldToScreen();
+    since = Date.now();
+  }
+}
+
+/** Reports one part of a job as the stretch from `start` to `end` of the whole. */
+export function progressBetween(start: number, end: number, onProgress?: OnProgress): OnProgress {
+  return fraction => onProgress?.(start * (1 - fraction) + end * fraction);
+}

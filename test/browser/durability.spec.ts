@@ -3,8 +3,9 @@ import { chromium, expect } from '@playwright/test';
 import { launchOptions, PHONE } from '../../dev/browser/chromium';
 import { sql, watchDatabase } from '../../dev/browser/database';
 import { handsOn } from '../../dev/browser/hands';
+import { backupOf } from '../../dev/sample/backup';
 import { sampleJournal } from '../../dev/sample/collection';
-import { writeBackup } from '../../src/services/backup/format';
+import { writeBackup } from '../../src/services/backup/writeBackup';
 import { NOW } from '../scenarios/user';
 import { anItem } from '../support/records';
 import { test } from './fixtures';
@@ -86,7 +87,7 @@ test(`killed ${KILLS} times in mid-write, it keeps all that had shown as saved`,
     expect([shown, shown - 1]).toContain(quantity);
     expect(await count('tasting')).toBe(STOCK - quantity);
     expect(await count('tasting_tag')).toBe(2 * (STOCK - quantity));
-    if (await count('draft')) await app.hands.tap('Discard');
+    if (await count('tasting_draft')) await app.hands.tap('Discard');
   }
   expect(shown).toBeLessThanOrEqual(STOCK - KILLS);
   await app.context.close();
@@ -102,7 +103,7 @@ test('killed deep in a restore too large for memory, it keeps the journal from b
   // With so small a cache, SQLite overwrites the file long before it commits.
   await sql(before.page, 'PRAGMA cache_size = 10');
   await before.hands.tap('Settings');
-  await before.hands.pickBackup(writeBackup(sampleJournal('large', 2, NOW), NOW));
+  await before.hands.pickBackup(writeBackup(backupOf(sampleJournal('large', 2, NOW), NOW)));
   const { killed } = await killAtStatement(before, 50);
   await Promise.all([killed, before.hands.tap('Replace').catch(() => undefined)]);
 

@@ -24,7 +24,7 @@ export function browserHost(page: Page, url: string): Host {
       await context.clock.install({ time: NOW });
       await open();
       if (!records) return;
-      await handsOn(page).restore({ items: [], readings: [], tastings: [], ...records });
+      await handsOn(page).restore(records);
       await open();
     },
     async restart() {
@@ -60,11 +60,11 @@ export function browserHost(page: Page, url: string): Host {
       await page.waitForLoadState('networkidle');
       await context.setOffline(true);
     },
-    async saveBackup() {
+    async saveFile(button) {
       const download = page.waitForEvent('download');
-      await handsOn(page).tap('Save a backup');
+      await handsOn(page).tap(button);
       return readFile(await (await download).path(), 'utf8');
     },
-    pickBackup: text => handsOn(page).pickBackup(text),
+    pickFile: (...file) => handsOn(page).pickFile(...file),
   };
 }

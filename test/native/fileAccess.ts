@@ -1,5 +1,5 @@
 import { dirname } from 'node:path/posix';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 // The native side of react-native-file-access.
 
@@ -25,6 +25,15 @@ export function bytesAt(path: string) {
   return bytes;
 }
 
+/** The heap of a modest Android phone. A call holds the bytes, and a string of twice their size. */
+const JAVA_HEAP = 128_000_000;
+
+function inJavaHeap(bytes: Buffer) {
+  if (Platform.OS === 'android' && 3 * bytes.length > JAVA_HEAP)
+    throw new Error('OutOfMemoryError');
+  return bytes;
+}
+
 NativeModules.FileAccess = {
   getConstants: () => ({ CacheDir: CACHE_DIR, DatabaseDir: DATABASE_DIR }),
   exists: async (path: string) => disk.has(path) || filesIn(path).length > 0,
@@ -39,10 +48,20 @@ NativeModules.FileAccess = {
     return path;
   },
   stat: async (path: string) => ({ path, type: 'file', size: bytesAt(path).length }),
-  readFile: async (path: string, encoding: BufferEncoding) => bytesAt(path).toString(encoding),
+  readFile: async (path: string, encoding: BufferEncoding) =>
+    inJavaHeap(bytesAt(path)).toString(encoding),
+  async readFileChunk(path: string, offset: number, length: number, encoding: BufferEncoding) {
+    const piece = bytesAt(path).subarray(offset, offset + length);
+    // Android pads the piece with zeros.
+    const given = Platform.OS === 'android' ? Buffer.concat([piece], length) : piece;
+    return inJavaHeap(given).toString(encoding);
+  },
   async writeFile(path: string, text: string, encoding: BufferEncoding) {
     if (!folders.has(dirname(path))) throw new Error(`${path}: No such file or directory`);
-    disk.set(path, Buffer.from(text, encoding));
+    disk.set(path, inJavaHeap(Buffer.from(text, encoding)));
+  },
+  async appendFile(path: string, text: string, encoding: BufferEncoding) {
+    disk.set(path, Buffer.concat([bytesAt(path), inJavaHeap(Buffer.from(text, encoding))]));
   },
   /** On both platforms a folder goes with all that is in it. */
   async unlink(path: string) {

@@ -7,7 +7,10 @@ const BACKGROUND_EVENT = 'app.notifee.notification-event-background';
 const DISMISSED = 0;
 const PRESS = 1;
 const DELIVERED = 3;
+const DISPLAYED_ONLY = 1;
 const TRIGGERS_ONLY = 2;
+/** What Android itself puts over an app's notifications once there are a few. */
+const GROUP_SUMMARY = { id: '2147483647', notification: { android: { tag: 'ranker_group' } } };
 
 /** Where the app is when the user acts. */
 type AppPlace = 'foreground' | 'background' | 'closed';
@@ -126,9 +129,16 @@ NativeModules.NotifeeApiModule = {
   },
   getTriggerNotificationIds: async () => center.pending.map(held => held.notificationId),
 
+  async getDisplayedNotifications() {
+    const own = center.showing.map(({ notification }) => ({ id: notification.id, notification }));
+    return onAndroid() && own.length > 1 ? [GROUP_SUMMARY, ...own] : own;
+  },
+  async cancelDisplayedNotification(id: string) {
+    center.showing = allBut(center.showing, id);
+  },
   cancelTriggerNotification,
   async cancelAllNotificationsWithIds(ids: string[], type: number) {
-    await Promise.all(ids.map(cancelTriggerNotification));
+    if (type !== DISPLAYED_ONLY) await Promise.all(ids.map(cancelTriggerNotification));
     if (type !== TRIGGERS_ONLY) center.showing = ids.reduce(allBut, center.showing);
   },
   async cancelAllNotifications() {

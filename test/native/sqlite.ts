@@ -26,8 +26,11 @@ function disconnect(name: string) {
   connections.delete(name);
 }
 
+let restarts = 0;
+
 /** Kills the app: what it had not committed is lost, and it is never answered again. */
 function restart() {
+  restarts += 1;
   for (const handle of handles.splice(0)) {
     handle.abortAllPendingTransactions();
     handle.executeSql = handle.close = () => undefined;
@@ -94,7 +97,11 @@ export async function installPhoneStorage() {
     /** Replace it to have files refuse to open. */
     canOpen: (_name: string) => true,
     /** The shipped repository on the shipped driver. Each start of the app needs a new one. */
-    createRepository: () => createSqliteRepository(createDriver()),
+    createRepository() {
+      const [driver, born] = [createDriver(), restarts];
+      const open = name => (restarts === born ? driver.open(name) : new Promise(() => {}));
+      return createSqliteRepository({ ...driver, open });
+    },
     restart,
 
     /** Fails the nth statement from now, counting from 1, without running it. */

@@ -7,6 +7,7 @@ import { mainJob } from './mainJob';
 import { overviews } from './overviews';
 import { reminders } from './reminders';
 import { tastings } from './tastings';
+import { undoScenarios } from './undo';
 
 export const SCENARIOS = {
   'Acceptance checks': acceptance,
@@ -15,6 +16,7 @@ export const SCENARIOS = {
   'The item form': itemForm,
   Tastings: tastings,
   Drafts: drafts,
+  Undo: undoScenarios,
   Reminders: reminders,
   'Timeline, Compare years and Insights': overviews,
   'Backup and deletion': data,

@@ -27,20 +27,52 @@ export const data: Scenarios = {
     await user.see('Your humidor is empty');
   },
 
-  async 'a backup brings back what was deleted, and its reminders'(user) {
+  async 'a backup brings back what was deleted, with its reminders, draft and sort'(user) {
+    await user.start(records());
+    await user.tap('Sort', 'Production year', /^Reserva/, 'Add tasting', 'Cocoa');
+    await user.restart();
+    await user.tap('Not now', 'Settings', '30 days', 'Aging reminders');
+    await user.see('No backup saved yet', /^Next check/);
+    const backup = await user.saveBackup();
+    await user.see(/^Last backup .* Jan 7, 2027$/);
+    await user.tap('Delete all data', 'Delete', 'Delete all data');
+    await user.see('All data deleted');
+    await user.tap('Inventory');
+    await user.pickBackup(`\ufeff${backup.replace(/\n/g, '\r\n')}`);
+    await user.see(
+      /^backup.json, saved Jan 7, 2027.\nIt holds 1 item, 2 tastings, 1 reading and 1 draft\. Your humidor is empty/,
+    );
+    await user.tap('Replace');
+    await user.see('Backup restored');
+    await user.tap('Sort');
+    await user.see(/^Sorted by production year/);
+    await user.tap('Production year', 'Settings');
+    await user.seeChosen('Aging reminders', '30 days');
+    assert.equal(listsIn(await user.saveBackup()), listsIn(backup));
+    await user.passTime(30 * DAY);
+    await user.seeNotifications('Reserva 52: Due for a check.');
+  },
+
+  async 'the restore question counts newer entries, and no chip or search survives it'(user) {
     await user.start(records());
     await user.tap('Settings');
     const backup = await user.saveBackup();
-    await user.tap('Delete all data', 'Delete', 'Delete all data');
-    await user.see('All data deleted');
-    await user.tap('Aging reminders');
-    await user.pickBackup(`\ufeff${backup.replace(/\n/g, '\r\n')}`);
-    await user.see(/^It holds 1 item, 2 tastings and 1 reading\. Your humidor is empty/);
-    await user.tap('Replace');
-    await user.see('Backup restored');
-    assert.equal(listsIn(await user.saveBackup()), listsIn(backup));
-    await user.passTime(60 * DAY);
-    await user.seeNotifications('Reserva 52: Due for a check.');
+    await user.tap(
+      'Inventory',
+      /^Reserva/,
+      'Add tasting',
+      'Save',
+      'Not now',
+      'Add tasting',
+      'Save',
+    );
+    await user.tap('Not now', 'Back', 'Opened 0');
+    await user.type({ Search: 'zz' });
+    await user.tap('Settings');
+    await user.pickBackup(backup);
+    await user.see(/2 entries here are newer than it\.$/);
+    await user.tap('Replace', 'Inventory');
+    await user.seeChosen('All 1');
   },
 
   async 'a bad file, a change of mind or a failed write leaves the journal as it was'(user) {
@@ -56,7 +88,9 @@ export const data: Scenarios = {
     await user.failWrites(true);
     await user.pickBackup(other);
     await user.tap('Replace');
-    await user.see("Couldn't save");
+    await user.see("Couldn't restore the backup. Nothing was changed.");
+    await user.tap('Delete all data', 'Delete', 'Delete all data');
+    await user.see("Couldn't delete your data. Nothing was changed.");
     await user.restart();
     await user.seeList(CARDS, ['Reserva 52']);
   },

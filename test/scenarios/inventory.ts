@@ -58,6 +58,28 @@ export const inventory: Scenarios = {
     await user.see('998 on hand');
   },
 
+  async 'Finished cigars are not counted, and refilling an empty box offers to reopen it'(user) {
+    const items = [
+      ['Finished', 20],
+      ['Opened', 10],
+      ['Finished', 0],
+    ].map(([stage, quantity]) => anItem({ stage, quantity }));
+    await user.start({ items });
+    await user.see('3 items · 10 cigars');
+    await user.tap(/ 0 on hand/, 'Increase quantity', 'Mark Opened', 'Back');
+    await user.see('3 items · 11 cigars');
+  },
+
+  async 'a box that was just saved is not hidden by an earlier search or chip'(user) {
+    await user.start({ items: boxes() });
+    await user.type({ Search: 'no' });
+    await user.tap(/^Opened \d/, 'Add item');
+    await user.type({ Name: 'Alma' });
+    await user.tap('Save', 'Back');
+    await user.see(/^Alma, Aging/);
+    await user.seeChosen('All 5');
+  },
+
   async 'only a move backward asks first'(user) {
     await user.start({ items: [anItem()] });
     await user.tap(/^Reserva/, 'Finished');

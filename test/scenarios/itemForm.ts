@@ -102,8 +102,11 @@ export const itemForm: Scenarios = {
     await user.seeChosen('Aging', 'Medium', 'Cocoa', 'Cedar');
     await user.seeNo('Clear date');
     await user.tap('Save');
-    await user.see('No readings yet');
-    await user.tap('Back');
+    await user.see('No readings yet', 'Added as another item');
+    await user.tap('Add another like this');
+    await user.see('New item');
+    await user.seeNo('Added as another item');
+    await user.tap('Cancel', 'Back');
     await user.see('2 items · 8 cigars');
   },
 
@@ -111,13 +114,55 @@ export const itemForm: Scenarios = {
     await user.start(full());
     await user.tap(RESERVA, 'Edit', 'Clear date');
     await user.type({ 'Humidity %': '' });
-    await user.see('Left blank, the readings stay');
+    await user.see('A new value adds a reading. Left blank, the readings stay');
     await user.tap('Save');
     await user.seeInARow(
       ...['Origin', 'Country', 'Nicaragua', 'Year', '2019', 'Factory', ORIGIN.factory],
       ...['Composition', 'Wrapper', 'Maduro', 'Binder', 'Criollo', 'Strength', 'Medium'],
       ...['Cocoa', 'Cedar', 'Storage', 'On hand', '7', '69%', '1 reading'],
     );
+  },
+
+  async 'a copied origin follows the brand and line, and a cleared one stays clear'(user) {
+    await user.start(full());
+    await user.tap(RESERVA, 'Add another like this');
+    await user.see('Filled in from Reserva 52');
+    await user.type({ Brand: 'Tres Lomas' });
+    await user.seeValues({ Factory: '', Country: '' });
+    await user.type({ Brand: 'VALLE HONDO', Factory: '', Line: 'Serie Oscura ' });
+    await user.seeValues({ Factory: '', Country: 'Nicaragua' });
+  },
+
+  async 'an edit supplies no origin'(user) {
+    const bare = anItem({ name: 'Corona', brand: 'valle hondo', line: ORIGIN.line });
+    await user.start({ items: [anItem(ORIGIN), bare] });
+    await user.tap(/^Corona/, 'Edit');
+    await user.type({ Line: 'Serie', Brand: ORIGIN.brand });
+    await user.type({ Line: ORIGIN.line });
+    await user.seeValues({ Factory: '', Country: '' });
+  },
+
+  async 'Save and add another keeps the location and purchase date, and names what it saved'(user) {
+    await user.start();
+    await user.tap('Add item');
+    await user.type({
+      Name: 'Corona',
+      'Production year': '2026',
+      Location: 'Cabinet',
+      'Humidity %': '96',
+    });
+    await user.pickDate('Purchase date', '2025-12-12');
+    await user.see('This is before the production year, 2026', /^96% is high/);
+    await user.tap('Save and add another');
+    await user.see('Saved Corona', 'Clear date');
+    await user.seeValues({
+      Name: '',
+      'Production year': '',
+      Location: 'Cabinet',
+      'Humidity %': '',
+    });
+    await user.tap('Cancel');
+    await user.seeList(CARDS, ['Corona']);
   },
 
   async 'the stage rules hold in the form'(user) {

@@ -26,12 +26,14 @@ export const reminders: Scenarios = {
   async '200 overdue items give one notification, and are all due until checked'(user) {
     await startWithReminders(user, overdue(200));
     await user.passTime(2 * MINUTE);
-    await user.seeNotifications('200 cigars are due for a check: Open to see which ones.');
+    await user.seeNotifications('200 items are due for a check: Box 1, Box 2, Box 3 and 197 more.');
     await user.see('Box 1, Aging, 1 on hand, Check due');
     await user.tap('Due 200', 'Mark all checked');
     await user.see('200 items marked checked');
     await user.seeNo(/Check due/, /^Due \d/);
     await user.seeChosen('All 200');
+    await user.tap('Undo');
+    await user.see('Due 200');
   },
 
   async 'a reminder follows a rename, and opening it checks the item'(user) {
@@ -48,16 +50,15 @@ export const reminders: Scenarios = {
     await user.see('<b>R&J</b>', 'Last checked today', 'Next check: May 7');
   },
 
-  async 'opening a shared reminder checks its items and narrows Inventory to them'(user) {
+  async 'opening a shared reminder shows the Due list, and marks nothing'(user) {
     await startWithReminders(user, [...overdue(4), fresh('Corona')]);
     await user.type({ Search: 'corona' });
     await user.tap('Settings');
     await user.passTime(2 * MINUTE);
     await user.openLastNotification();
     await user.seeList(CARDS, ['Box 1', 'Box 2', 'Box 3', 'Box 4']);
-    await user.seeNo(/Check due/);
-    await user.tap('From reminder, clear');
-    await user.see('5 items · 5 cigars');
+    await user.seeChosen('Due 4');
+    await user.see('Check due', 'Mark all checked');
   },
 
   async 'the reminder of a deleted item opens Inventory'(user) {
@@ -79,6 +80,18 @@ export const reminders: Scenarios = {
     await user.type({ Quantity: '9' });
     await user.tap('Save', 'Back');
     await user.seeValues({ Name: 'Half a na' });
+  },
+
+  async 'a reminder opened over a tasting form leads back to that form, not to a second'(user) {
+    await startWithReminders(user, overdue(1));
+    await user.tap(/^Box 1/, 'Add tasting', 'Cocoa');
+    await user.passTime(2 * MINUTE);
+    await user.openLastNotification();
+    await user.see('Last checked today');
+    await user.tap('Add tasting');
+    await user.seeChosen('Cocoa');
+    await user.tap('Save', 'Not now', 'Back');
+    await user.seeList(CARDS, ['Box 1']);
   },
 
   async 'a shared reminder opened over a form asks before leaving it'(user) {

@@ -34,22 +34,42 @@ export const tastings: Scenarios = {
     await user.seeList(JOURNAL, ['Jan 7, 2027']);
   },
 
-  async 'last time is shown but not prefilled, and Same tags copies only its tags'(user) {
+  async 'last time is shown but not prefilled, and Same tags adds its tags to those chosen'(user) {
     const older = aTasting({ tastedOn: '2025-01-01', flavorTags: ['Hay'] });
     await user.start({ items: box(), tastings: [lastTime(), older] });
     await user.tap(RESERVA, 'Add tasting');
-    await user.seeInARow(
-      'Last time',
-      'Nov 14, 2026',
-      'Cocoa',
-      'Cream',
-      'Medium',
-      'A long, even burn.',
-    );
+    await user.tap('Last time, Nov 14, 2026, 5 stars, Cocoa, Cream');
+    await user.seeInARow('Same tags', 'Medium', 'A long, even burn.');
     await user.seeChosen();
-    await user.tap('Same tags');
-    await user.seeChosen('Cocoa', 'Cream');
+    await user.tap('Cocoa', 'Hay', 'Same tags');
+    await user.seeChosen('Cocoa', 'Hay', 'Cream');
     await user.seeValues({ Notes: '' });
+    await user.pickDate('Date', '2026-07-04');
+    await user.see('Last time, Jan 1, 2025, Hay');
+  },
+
+  async 'the stock switch follows the date until touched, and only a choice for today is remembered'(
+    user,
+  ) {
+    await user.start({ items: box() });
+    await user.tap(RESERVA, 'Add tasting', TAKE_ONE, 'Save', 'Add tasting');
+    await user.pickDate('Date', '2027-01-06');
+    await user.seeChosen();
+    await user.pickDate('Date', '2027-01-07');
+    await user.seeChosen(TAKE_ONE);
+    await user.tap(TAKE_ONE);
+    await user.pickDate('Date', '2027-01-05');
+    await user.tap('Save', 'Add tasting');
+    await user.seeChosen(TAKE_ONE);
+  },
+
+  async 'a tasting that took one can be deleted with that one put back'(user) {
+    await user.start({ items: box({ brand: 'Tres Lomas' }), tastings: [lastTime()] });
+    await user.tap(RESERVA, 'Add tasting', TAKE_ONE, 'Save', /^Nov 14/, 'Delete');
+    await user.see('This deletes the Nov 14, 2026 tasting of Reserva 52 (Tres Lomas).');
+    await user.seeNo('Delete and put one back');
+    await user.tap('Cancel', 'Cancel', 'Jan 7, 2027', 'Delete', 'Delete and put one back');
+    await user.see('5 on hand', '1 · average 5.0');
   },
 
   async 'the stock switch starts off, is remembered, and goes off for an earlier day'(user) {

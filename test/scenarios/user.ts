@@ -42,8 +42,8 @@ export interface Host {
   failWrites(fail: boolean): Promise<void>;
   goOffline(): Promise<void>;
   /** These two tap their button, and work the system's file dialog. */
-  saveBackup(): Promise<string>;
-  pickBackup(text: string): Promise<void>;
+  saveFile(button: string): Promise<string>;
+  pickFile(button: string, name: string, contents: string | Buffer): Promise<void>;
 }
 
 export const fits = (words: Words) => (text: string) =>
@@ -68,6 +68,8 @@ export function userOf(host: Host) {
 
   return {
     ...host,
+    saveBackup: () => host.saveFile('Save a backup'),
+    pickBackup: (text: string) => host.pickFile('Restore a backup', 'backup.json', text),
     see: presence(true),
     seeNo: presence(false),
     /** These texts follow one another, with nothing between. */

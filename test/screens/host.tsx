@@ -5,6 +5,7 @@ import { createFlagStorage } from '../../src/services/flags';
 import { replaceRecords } from '../../src/shared/domain/records/changes';
 import { androidCalendar } from '../native/datePicker';
 import { NOW, userOf, type Host, type Words } from '../scenarios/user';
+import { reports } from '../setup/reports';
 import { createMemoryFiles } from '../standIns/memoryFiles';
 import { lookAtScreen } from './look';
 
@@ -26,17 +27,27 @@ export function moveApp(state: 'active' | 'background') {
 const control = (name: Words) =>
   screen.getAllByLabelText(name).find(({ props }) => props.onStartShouldSetResponder);
 
+let failuresExpected;
+
+/** Without this, a test fails on any error that the app catches and reports. */
+export function expectFailures() {
+  failuresExpected = true;
+}
+
 beforeEach(() => {
   jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
   jest.spyOn(console, 'error').mockClear();
+  failuresExpected = false;
 });
 
 afterEach(() => {
   jest.useRealTimers();
-  expect(console.error).not.toHaveBeenCalled();
+  const logged = jest.mocked(console.error).mock.calls.map(([first]) => first);
+  jest.mocked(console.error).mockRestore();
+  expect(logged.filter(first => !(failuresExpected && reports.includes(first)))).toEqual([]);
 });
 
 /** The whole app in Jest, on one of the devices. */
@@ -60,7 +71,7 @@ export function userOn(device) {
       await flagStorage.clear();
       if (records) {
         const { repository } = device.launch();
-        const changes = replaceRecords({ items: [], readings: [], tastings: [], ...records });
+        const changes = replaceRecords(records);
         await Promise.all([
           repository.open().then(() => repository.commit(changes)),
           jest.advanceTimersByTimeAsync(0),
@@ -110,7 +121,10 @@ export function userOn(device) {
     },
     denyNotifications: async () => device.denyNotifications(),
     openLastNotification: () => settle(() => device.open(delivered.at(-1))),
-    failWrites: async fail => device.failWrites(fail),
+    async failWrites(fail) {
+      expectFailures();
+      device.failWrites(fail);
+    },
     async goOffline() {
       for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket']) {
         globalThis[name] = function refuse() {
@@ -118,10 +132,11 @@ export function userOn(device) {
         };
       }
     },
-    saveBackup: () => tap('Save a backup').then(() => files.saved.at(-1).text),
-    async pickBackup(text) {
-      files.toPick = text;
-      await tap('Restore a backup');
+    saveFile: button => tap(button).then(() => files.saved.at(-1).text),
+    async pickFile(button, name, contents) {
+      expectFailures();
+      files.toPick = { name, bytes: Buffer.from(contents) };
+      await tap(button);
     },
   };
   return userOf(host);

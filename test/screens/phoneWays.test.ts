@@ -47,12 +47,14 @@ test("the system's back closes a question without answering it", async () => {
 test('each field has its keyboard', async () => {
   const { user } = await startWithItem();
   await user.tap('Add item');
-  const fields = ['Name', 'Production year', 'Quantity', 'Humidity %'];
+  const fields = ['Name', 'Production year', 'Quantity', 'Humidity %', 'Price each', 'Location'];
   expect(fields.map(label => screen.getByLabelText(label).props)).toMatchObject([
     { autoCapitalize: 'words', autoCorrect: false, enterKeyHint: 'next' },
     { inputMode: 'numeric', enterKeyHint: 'next' },
     { inputMode: 'numeric', enterKeyHint: 'next' },
-    { inputMode: 'decimal', enterKeyHint: 'done' },
+    { inputMode: 'decimal', enterKeyHint: 'next' },
+    { keyboardType: 'numbers-and-punctuation', enterKeyHint: 'next' },
+    { autoCapitalize: 'words', enterKeyHint: 'done' },
   ]);
 });
 
@@ -72,9 +74,9 @@ test('a draft that could not be kept is tried again as the app goes to the backg
   await user.failWrites(true);
   await user.type({ Notes: 'Just lit' });
   await user.failWrites(false);
-  expect(storage.query('SELECT notes FROM draft')).toEqual([]);
+  expect(storage.query('SELECT notes FROM tasting_draft')).toEqual([]);
   await moveApp('background');
-  expect(storage.query('SELECT notes FROM draft')).toEqual([{ notes: 'Just lit' }]);
+  expect(storage.query('SELECT notes FROM tasting_draft')).toEqual([{ notes: 'Just lit' }]);
 });
 
 test.each(['background', 'closed'])('a reminder opens its item when the app is %s', async place => {

@@ -2,7 +2,7 @@ import { acceptance } from '../scenarios/acceptance';
 import { DAY, NOW } from '../scenarios/user';
 import { anItem } from '../support/records';
 import { standIns } from './devices';
-import { userOn } from './host';
+import { expectFailures, userOn } from './host';
 
 test.each(Object.entries(acceptance))('%s', async (_, play) => play(userOn(await standIns())));
 
@@ -24,6 +24,7 @@ test('a scheduling failure is explained, with a button to system settings', asyn
   const device = await standIns();
   const user = userOn(device);
   device.notifier.failScheduling = true;
+  expectFailures();
   await user.start({ items: [anItem()] });
   await user.tap('Settings', 'Aging reminders', 'Open settings');
   expect(device.notifier.calls.at(-1).method).toBe('openSettings');

@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createFlagStorage, DEFAULT_FLAGS } from '../../src/services/flags';
 
-const CHOSEN = { sort: 'purchaseDate', takeOne: true };
+const CHOSEN = { ...DEFAULT_FLAGS, sort: 'purchaseDate', takeOne: true };
 const storage = createAsyncStorage('slowleaf-flags');
 
 afterEach(() => jest.restoreAllMocks());
@@ -14,7 +14,7 @@ test('flags are kept until they are cleared', async () => {
 });
 
 test.each([
-  ['{"sort":"price","takeOne":true}', { sort: 'name', takeOne: true }],
+  ['{"sort":"price","takeOne":true}', { ...DEFAULT_FLAGS, sort: 'name', takeOne: true }],
   ['{"sort":', DEFAULT_FLAGS],
   ['null', DEFAULT_FLAGS],
 ])('the stored text %s reads as %j', async (text, flags) => {

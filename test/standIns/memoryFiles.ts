@@ -1,9 +1,9 @@
-import { refuseIfTooLarge, type BackupFiles } from '../../src/services/backup/backupFiles';
+import type { Files, PickedFile } from '../../src/services/files/files';
 
-interface MemoryFiles extends BackupFiles {
+interface MemoryFiles extends Files {
   saved: { name: string; text: string }[];
-  /** The text of the file that the user picks, or null if they back out. */
-  toPick: string | null;
+  /** The file that the collector picks, or null if they back out. */
+  toPick: PickedFile | null;
 }
 
 export function createMemoryFiles(): MemoryFiles {
@@ -12,10 +12,10 @@ export function createMemoryFiles(): MemoryFiles {
     toPick: null,
     async save(name, text) {
       files.saved.push({ name, text });
-      return { bytes: Buffer.byteLength(text) };
+      return { bytes: Buffer.byteLength(text), confirmed: true };
     },
-    async pick() {
-      refuseIfTooLarge(Buffer.byteLength(files.toPick ?? ''));
+    async pick(checkSize) {
+      checkSize(files.toPick?.bytes.length ?? 0);
       return files.toPick;
     },
   };

@@ -61,12 +61,17 @@ export function createMemoryNotifier(clock: () => number): MemoryNotifier {
       notifier.showing = [];
     }),
     pendingIds: recorded('pendingIds', () => notifier.scheduled.map(held => held.notificationId)),
+    showingIds: recorded('showingIds', () => notifier.showing.map(held => held.notificationId)),
+    takeDown: recorded('takeDown', notificationId => {
+      notifier.showing = allBut(notifier.showing, notificationId);
+    }),
     openSettings: recorded('openSettings', () => undefined),
     onOpen: openedQueue.listen,
 
     deliverDue() {
       const due = notifier.scheduled.filter(held => held.fireAt <= clock());
       notifier.scheduled = notifier.scheduled.filter(held => !due.includes(held));
+      if (notifier.permission === 'denied') return [];
       notifier.showing = [...notifier.showing, ...due];
       return due;
     },

@@ -1,6 +1,8 @@
 import { replaceRecords, type Change } from '../../src/shared/domain/records/changes';
-import type { Draft, Records, Settings } from '../../src/shared/domain/records/records';
-import { anItem, aReading, aTasting, tastingFields } from './records';
+import type { Draft } from '../../src/shared/domain/records/drafts';
+import { NO_RECORDS, type Records } from '../../src/shared/domain/records/records';
+import type { Settings } from '../../src/shared/domain/records/settings';
+import { anItem, aReading, aRound, aTasting, tastingFields } from './records';
 
 // A small humidor with something of every kind, for tests that need records to act on.
 
@@ -20,6 +22,7 @@ export const aForm = (id: string, itemId = 'reserva', tastingId: string | null =
 
 export const tastingInput = (overrides = {}) => ({
   ...tastingFields(),
+  name: '',
   notes: '',
   takeOne: false,
   ...overrides,
@@ -29,7 +32,24 @@ export function aDraft(form: ReturnType<typeof aForm>, overrides = {}): Draft {
   return { ...form, updatedAt: NOW, ...tastingInput(overrides) };
 }
 
+export const UNSAVED_ITEM = {
+  id: 'toro',
+  input: { name: 'Half a na', quantity: '1x', flavorTags: ['Hay'] },
+  likeId: 'reserva',
+  ownOrigin: ['country'],
+  updatedAt: NOW,
+};
+
+export const DRAFTS = [
+  aDraft(aForm('new'), { notes: 'Half a thought ', flavorTags: ['Cream', 'Nuts'], takeOne: true }),
+  aDraft(aForm('edit', 'reserva', 't1'), { rating: 5, strength: 'Mild' }),
+  aDraft(aForm('other', 'corona'), { takeOne: null }),
+];
+
 export const JOURNAL: Records = {
+  drafts: DRAFTS,
+  itemDraft: UNSAVED_ITEM,
+  rounds: [],
   items: [
     anItem({
       id: 'reserva',
@@ -38,6 +58,10 @@ export const JOURNAL: Records = {
       line: 'Serie Única',
       factory: 'Tabacalera Estelí',
       country: 'Nicaragua',
+      vitola: 'Pirámide',
+      priceEach: '€1,250.00',
+      location: 'Cabinet',
+      notes: 'Keep two.\nBox code RAT',
       productionYear: 2019,
       wrapper: 'San Andrés',
       binder: 'Criollo ’98',
@@ -70,19 +94,31 @@ export const JOURNAL: Records = {
   ],
 };
 
-export const DRAFTS = [
-  aDraft(aForm('new'), { notes: 'Half a thought ', flavorTags: ['Cream', 'Nuts'], takeOne: true }),
-  aDraft(aForm('edit', 'reserva', 't1'), { rating: 5, strength: 'Mild' }),
-  aDraft(aForm('other', 'corona')),
-];
-
 export const CELLAR: Change[] = [
   ...replaceRecords(JOURNAL),
-  ...DRAFTS.map(draft => ({ kind: 'putDraft' as const, draft })),
   { kind: 'putSettings', settings: REMINDERS_ON },
 ];
 
+/** Both came after the cellar's readings. */
+export const ROUNDS = [
+  aRound({ id: 'everywhere', pct: 66, itemIds: ['corona', 'reserva'] }),
+  aRound({ id: 'cabinet', pct: 67.5, location: 'Cabinet', itemIds: ['reserva'] }),
+];
+
+export const CELLAR_WITH_ROUNDS: Change[] = [
+  ...CELLAR,
+  { kind: 'addRounds', rounds: ROUNDS },
+  {
+    kind: 'updateItems',
+    patches: [
+      { id: 'corona', humidityPct: 66 },
+      { id: 'reserva', humidityPct: 67.5 },
+    ],
+  },
+];
+
 export const OTHER_JOURNAL: Records = {
+  ...NO_RECORDS,
   items: [anItem({ id: 'lancero', name: 'Lancero', humidityPct: 69, flavorTags: ['Honey'] })],
   readings: [aReading({ itemId: 'lancero', pct: 69 })],
   tastings: [aTasting({ itemId: 'lancero', flavorTags: ['Citrus'] })],

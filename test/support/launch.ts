@@ -2,7 +2,9 @@ import { createFlagStorage } from '../../src/services/flags';
 import { createJournal } from '../../src/services/journal/journal';
 import type { LaunchSettings } from '../../src/services/journal/launchSettings';
 import type { Repository } from '../../src/services/repository/repository';
+import { keysOf, pick } from '../../src/shared/collections';
 import type { Change } from '../../src/shared/domain/records/changes';
+import { NO_RECORDS } from '../../src/shared/domain/records/records';
 import { installPhoneStorage } from '../native/sqlite';
 import { createMemoryFiles } from '../standIns/memoryFiles';
 import { createMemoryNotifier } from '../standIns/memoryNotifier';
@@ -28,10 +30,7 @@ export function createApp(repository: Repository, overrides: Partial<LaunchSetti
     journal,
     state,
     /** The part of the state that is stored. */
-    records() {
-      const { items, readings, tastings, drafts, reminders } = state();
-      return { items, readings, tastings, drafts, reminders, settings: state().settings };
-    },
+    records: () => pick(state(), [...keysOf(NO_RECORDS), 'reminders', 'settings']),
   };
 }
 
@@ -50,6 +49,8 @@ export async function phoneWith(changes: Change[] = []) {
   await repository.open();
   await repository.commit(changes);
   phone.restart();
+  // With no free pages, damage to any page is damage, and any growth needs room on the disk.
+  phone.query('VACUUM');
   phone.statements.length = 0;
   return phone;
 }
@@ -79,6 +80,9 @@ export function rowsOn(phone, file?: string) {
 export async function contentsOf(repository: Repository) {
   return { ...(await repository.open()), ...(await repository.readHistory()) };
 }
+
+export const storedIn = async (repository: Repository) =>
+  (await repository.readForBackup()).records;
 
 /** The SQL that `work` ran, up to the end of its first transaction. */
 export async function transactionOf(phone, work: () => Promise<unknown>) {

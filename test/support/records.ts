@@ -1,10 +1,10 @@
 import type {
-  Item,
-  ItemFields,
   Reading,
+  Round,
   Tasting,
   TastingFields,
-} from '../../src/shared/domain/records/records';
+} from '../../src/shared/domain/records/entries';
+import type { Item, ItemFields } from '../../src/shared/domain/records/item';
 
 // Each builder gives the least that is valid. Ids are unique and `entryOrder` rises with each call.
 
@@ -16,6 +16,7 @@ export function itemFields(overrides: Partial<ItemFields> = {}): ItemFields {
     name: 'Reserva 52',
     brand: null,
     line: null,
+    vitola: null,
     factory: null,
     country: null,
     productionYear: null,
@@ -23,6 +24,9 @@ export function itemFields(overrides: Partial<ItemFields> = {}): ItemFields {
     binder: null,
     humidityPct: null,
     quantity: 1,
+    priceEach: null,
+    location: null,
+    notes: null,
     purchaseDate: null,
     stage: 'Aging',
     strength: null,
@@ -48,9 +52,20 @@ function entry(kind: string) {
 }
 
 export function aTasting(overrides: Partial<Tasting> = {}): Tasting {
-  return { ...entry('tasting'), ...tastingFields(), createdAt: CREATED, ...overrides };
+  return {
+    ...entry('tasting'),
+    ...tastingFields(),
+    tookOne: false,
+    createdAt: CREATED,
+    ...overrides,
+  };
 }
 
 export function aReading(overrides: Partial<Reading> = {}): Reading {
   return { ...entry('reading'), pct: 69, recordedAt: CREATED, ...overrides };
+}
+
+export function aRound(overrides: Partial<Round> = {}): Round {
+  const { itemId, ...reading } = aReading();
+  return { ...reading, location: null, itemIds: [itemId], ...overrides };
 }

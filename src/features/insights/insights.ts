@@ -1,11 +1,13 @@
-import { oncePer } from '../../shared/collections';
+import { oncePer, type ById } from '../../shared/collections';
 import { itemsByName } from '../../shared/domain/items/order';
+import type { Tasting } from '../../shared/domain/records/entries';
 import {
   FLAVOR_CATEGORIES,
   type FlavorCategory,
   type FlavorTag,
 } from '../../shared/domain/records/flavors';
-import type { ById, ByItem, Item, Tasting } from '../../shared/domain/records/records';
+import type { Item } from '../../shared/domain/records/item';
+import type { ByItem } from '../../shared/domain/records/records';
 import { totalRatings, type RatingTotal } from '../../shared/domain/tastings/ratings';
 
 export const RATINGS_NEEDED = 2;

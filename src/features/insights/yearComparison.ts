@@ -1,7 +1,7 @@
 import { groupBy } from '../../shared/collections';
 import { yearOf } from '../../shared/domain/days';
+import type { Tasting } from '../../shared/domain/records/entries';
 import { countTags, rankTags, type FlavorTag } from '../../shared/domain/records/flavors';
-import type { Tasting } from '../../shared/domain/records/records';
 import { averageRating } from '../../shared/domain/tastings/ratings';
 
 export interface YearSummary {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal, useSelect, useToday } from '../../services/journal/context';
-import { dayOf, formatNearDay } from '../../shared/domain/days';
-import type { Instant, Item } from '../../shared/domain/records/records';
+import { dayOf, formatNearDay, type Instant } from '../../shared/domain/days';
+import type { Item } from '../../shared/domain/records/item';
 import { dueAt, isDue } from '../../shared/domain/reminders/due';
 import { DueBadge } from '../../shared/ui/Badge';
 import { Divider } from '../../shared/ui/Card';
@@ -16,8 +16,8 @@ export function ItemCheck({ item }: { item: Item }): ReactElement | null {
   const journal = useJournal();
   const { attempt, haptic } = useFeedback();
   const today = useToday();
-  const next = useSelect(({ settings }) => dueAt(item, settings));
-  const due = useSelect(({ settings, now }) => isDue(item, settings, now));
+  const next = useSelect(({ settings, now }) => dueAt(item, settings, now));
+  const due = useSelect(state => isDue(item, state, state.now));
   if (item.stage !== 'Aging') return null;
 
   const on = (instant: Instant): string =>
@@ -44,7 +44,7 @@ export function ItemCheck({ item }: { item: Item }): ReactElement | null {
           label="Mark checked"
           onPress={() => {
             haptic();
-            attempt(journal.markChecked([item.id]));
+            return attempt(journal.markChecked([item.id]));
           }}
         />
       </Row>

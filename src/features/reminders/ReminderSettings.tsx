@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useJournal, useSelect, useSelectInView } from '../../services/journal/context';
 import type { JournalState } from '../../services/journal/state';
 import { dayOf, formatNearDay } from '../../shared/domain/days';
-import { REMINDER_INTERVALS } from '../../shared/domain/records/records';
+import { REMINDER_INTERVALS } from '../../shared/domain/records/settings';
 import { checksAhead } from '../../shared/domain/reminders/due';
 import { countOf } from '../../shared/domain/text/format';
 import { Card } from '../../shared/ui/Card';
@@ -11,9 +11,10 @@ import { Segmented } from '../../shared/ui/Segmented';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
 import { Text } from '../../shared/ui/Text';
 
-function whatIsNext({ items, settings, now }: JournalState): string {
+function whatIsNext(state: JournalState): string {
+  const { settings, now } = state;
   if (!settings.agingReminders) return 'Reminders are off.';
-  const { due, next } = checksAhead(items, settings, now);
+  const { due, next } = checksAhead(state, now);
   const lines = [
     due > 0 && `${countOf(due, 'item')} ${due === 1 ? 'is' : 'are'} due for a check now.`,
     next && `Next check: ${formatNearDay(dayOf(next.at), dayOf(now))}, ${next.item.name}`,

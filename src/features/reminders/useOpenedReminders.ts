@@ -3,8 +3,8 @@ import { useJournal } from '../../services/journal/context';
 import { useStack } from '../../shared/navigation';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 
-/** Takes the collector to what a tapped reminder is about, and marks it checked. */
-export function useOpenedReminders(): void {
+/** Takes the collector to what a tapped reminder is about. `onShared` narrows Inventory to Due. */
+export function useOpenedReminders(onShared: () => void): void {
   const journal = useJournal();
   const navigation = useStack();
   const { attempt } = useFeedback();
@@ -12,15 +12,17 @@ export function useOpenedReminders(): void {
   useEffect(
     () =>
       journal.onReminderOpened(async opened => {
+        journal.tick();
         await attempt(journal.openReminder(opened));
         const { itemId } = opened;
         if (itemId !== null && journal.store.getState().items.has(itemId)) {
           // Goes on top of an open form, which stays as it is.
           navigation.navigate('ItemDetail', { itemId });
         } else {
+          if (itemId === null) onShared();
           navigation.navigate('Tabs', { screen: 'Inventory' }, { pop: true });
         }
       }),
-    [journal, navigation, attempt],
+    [journal, navigation, attempt, onShared],
   );
 }

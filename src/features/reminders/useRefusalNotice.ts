@@ -14,7 +14,7 @@ export function useRefusalNotice(): void {
       const open = await confirm({
         title: "Slowleaf can't send reminders",
         message:
-          'Allow notifications for Slowleaf in your system settings, then turn Aging reminders on again.',
+          'Notifications are off for Slowleaf, or one could not be scheduled. Check that they are allowed in your system settings, then turn Aging reminders on again.',
         yes: 'Open settings',
         no: 'Not now',
         kind: 'main',

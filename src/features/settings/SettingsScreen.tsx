@@ -1,36 +1,61 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
-import { EDGE, useTheme } from '../../shared/theme/theme';
-import { Card, Divider } from '../../shared/ui/Card';
+import { useSelect } from '../../services/journal/context';
+import type { JournalState } from '../../services/journal/state';
+import { useUndo } from '../../services/journal/useUndo';
+import { askForLastingStorage } from '../../services/lastingStorage';
+import { dayOf, formatDay } from '../../shared/domain/days';
+import { EDGE } from '../../shared/theme/theme';
+import { ActionCard, ActionRow } from '../../shared/ui/ActionRow';
+import { Divider } from '../../shared/ui/Card';
 import { TabTitle } from '../../shared/ui/headers';
-import { Icon, type IconName } from '../../shared/ui/Icon';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionLabel } from '../../shared/ui/SectionLabel';
 import { Text } from '../../shared/ui/Text';
-import { Touch } from '../../shared/ui/Touch';
 import { useDeleteAll } from './useDeleteAll';
 import { useRestore } from './useRestore';
 import { useSaveBackup } from './useSaveBackup';
 
-interface ActionProps {
-  label: string;
-  icon: IconName;
-  ink?: 'text' | 'error';
-  onPress: () => void;
+function lastBackupNote({ flags: { lastBackup } }: JournalState): string {
+  if (!lastBackup) return 'No backup saved yet';
+  const day = formatDay(dayOf(lastBackup.at));
+  return lastBackup.confirmed ? `Last backup saved ${day}` : `Last backup download started ${day}`;
 }
 
-function Action({ label, icon, ink = 'text', onPress }: ActionProps): ReactElement {
+function StorageWarning(): ReactElement | null {
+  const [lasting, setLasting] = useState(true);
+  useEffect(() => {
+    askForLastingStorage().then(setLasting);
+  }, []);
+  if (lasting) return null;
   return (
-    <Touch aria-label={label} onPress={onPress} style={styles.action}>
-      <Icon name={icon} size={22} color={useTheme().colors[ink]} />
-      <Text ink={ink}>{label}</Text>
-    </Touch>
+    <Text variant="detail" ink="warning">
+      This browser refused lasting storage, and may clear your journal when space runs low. Save a
+      backup often.
+    </Text>
   );
 }
 
-/** `reminders` is the section that that feature draws. */
-export function SettingsScreen({ reminders }: { reminders: ReactNode }): ReactElement {
+function BulkUndo(): ReactElement | null {
+  const offer = useSelect(({ undoOffer }) => (undoOffer?.bulk ? undoOffer : null));
+  const undo = useUndo();
+  return (
+    offer && (
+      <>
+        <ActionRow label={`Undo ${offer.bulk}`} icon="undo" ink="primary" onPress={undo} />
+        <Divider />
+      </>
+    )
+  );
+}
+
+interface Props {
+  /** The parts that other features draw. */
+  reminders: ReactNode;
+}
+
+export function SettingsScreen({ reminders }: Props): ReactElement {
   return (
     <Screen aboveTabs>
       <TabTitle title="Settings" />
@@ -38,18 +63,25 @@ export function SettingsScreen({ reminders }: { reminders: ReactNode }): ReactEl
         <SectionLabel>Reminders</SectionLabel>
         {reminders}
         <SectionLabel>Your data</SectionLabel>
-        <Card style={styles.actions}>
-          <Action label="Save a backup" icon="tray-arrow-down" onPress={useSaveBackup()} />
+        <StorageWarning />
+        <ActionCard>
+          <ActionRow
+            label="Save a backup"
+            note={useSelect(lastBackupNote)}
+            icon="tray-arrow-down"
+            onPress={useSaveBackup()}
+          />
           <Divider />
-          <Action label="Restore a backup" icon="backup-restore" onPress={useRestore()} />
+          <ActionRow label="Restore a backup" icon="backup-restore" onPress={useRestore()} />
           <Divider />
-          <Action
+          <BulkUndo />
+          <ActionRow
             label="Delete all data"
             icon="trash-can-outline"
             ink="error"
             onPress={useDeleteAll()}
           />
-        </Card>
+        </ActionCard>
         <View accessible>
           <Text variant="name" style={styles.about}>
             Slowleaf
@@ -68,7 +100,5 @@ export function SettingsScreen({ reminders }: { reminders: ReactNode }): ReactEl
 
 const styles = StyleSheet.create({
   content: { gap: 8, padding: EDGE, paddingTop: 4 },
-  actions: { gap: 0, paddingVertical: 4 },
-  action: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12 },
   about: { textAlign: 'center' },
 });

@@ -1,29 +1,29 @@
 import { useJournal } from '../../services/journal/context';
+import { recordsIn } from '../../services/journal/state';
+import { holdings } from '../../shared/domain/records/records';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
-import { deviceHoldings } from './holdings';
+import { askTwice } from './askTwice';
 
 export function useDeleteAll(): () => Promise<void> {
   const journal = useJournal();
-  const { ask, attempt, confirm, showProgress, toast } = useFeedback();
+  const feedback = useFeedback();
+  const { attempt, showProgress, toast } = feedback;
 
   return async () => {
-    const held = deviceHoldings(await journal.wholeState());
-    const meant = await confirm({
+    const held = holdings(recordsIn(await journal.wholeState()));
+    const sure = await askTwice(feedback, {
       title: 'Delete all data?',
       message: `This ${held && `deletes ${held}, and `}resets your reminders and settings.`,
       yes: 'Delete',
+      again: {
+        message: "This can't be undone. Only a saved backup could bring your journal back.",
+        yes: 'Delete all data',
+        no: 'Keep my data',
+      },
     });
-    if (!meant) return;
-    // The buttons change places, so that a double tap cannot answer both questions.
-    const sure = await ask({
-      title: 'Are you sure?',
-      message: "This can't be undone. Only a saved backup could bring your journal back.",
-      choices: [
-        { label: 'Keep my data', kind: 'other' },
-        { label: 'Delete all data', value: true, kind: 'danger' },
-      ],
-    });
-    if (sure && (await attempt(showProgress('Deleting', journal.deleteAllData)))) {
+    if (!sure) return;
+    const deleting = showProgress('Deleting', journal.deleteAllData);
+    if (await attempt(deleting, "Couldn't delete your data. Nothing was changed.")) {
       toast('All data deleted');
     }
   };

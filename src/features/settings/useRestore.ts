@@ -1,47 +1,44 @@
-import { BackupError } from '../../services/backup/backupFiles';
+import type { Backup } from '../../services/backup/format';
+import { refuseIfTooLarge } from '../../services/backup/parseJson';
 import { readBackup } from '../../services/backup/readBackup';
+import { unreadableFile } from '../../services/files/files';
 import { useJournal } from '../../services/journal/context';
-import type { Records } from '../../shared/domain/records/records';
+import { recordsIn } from '../../services/journal/state';
+import { reportError } from '../../shared/errors';
+import type { OnProgress } from '../../shared/tasks';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
-import { deviceHoldings, journalHoldings } from './holdings';
+import { restoreMessage } from './restoreQuestion';
 
 /** Picks a backup, checks all of it, asks, and only then replaces the journal. */
 export function useRestore(): () => Promise<void> {
   const journal = useJournal();
   const { attempt, confirm, showProgress, tell, toast } = useFeedback();
 
-  async function pickJournal(): Promise<Records | null> {
+  async function pickBackup(): Promise<{ name: string; backup: Backup } | null> {
     try {
-      const text = await journal.pickBackup();
-      if (text === null) return null;
-      return await showProgress('Checking the backup', onProgress => readBackup(text, onProgress));
+      const file = await journal.files.pick(refuseIfTooLarge);
+      if (!file) return null;
+      const check = (onProgress: OnProgress): Promise<Backup> => readBackup(file.bytes, onProgress);
+      return { name: file.name, backup: await showProgress('Checking the backup', check) };
     } catch (error) {
-      const cause = error instanceof BackupError ? error.message : "This file couldn't be read.";
-      await tell("Couldn't restore", `${cause} Nothing was changed.`);
+      reportError('reading a backup', error);
+      await tell("Couldn't restore", unreadableFile(error));
       return null;
     }
   }
 
-  async function consequence(): Promise<string> {
-    if (journal.store.getState().status === 'damaged') {
-      return 'It will replace the damaged journal, whose file is kept aside.';
-    }
-    const held = deviceHoldings(await journal.wholeState());
-    return held
-      ? `It will replace the ${held} on this device. That can't be undone.`
-      : 'Your humidor is empty, so nothing will be lost.';
-  }
-
   return async () => {
-    const records = await pickJournal();
-    if (!records) return;
-    const sure = await confirm({
-      title: 'Restore this backup?',
-      message: `It holds ${journalHoldings(records) || 'no items'}. ${await consequence()}`,
-      yes: 'Replace',
-    });
-    if (!sure) return;
-    const restoring = showProgress('Restoring', onProgress => journal.restore(records, onProgress));
-    if (await attempt(restoring)) toast('Backup restored');
+    const picked = await pickBackup();
+    if (!picked) return;
+    const { name, backup } = picked;
+    const damaged = journal.store.getState().status === 'damaged';
+    const here = damaged ? 'damaged' : recordsIn(await journal.wholeState());
+    const message = restoreMessage(name, backup, here);
+    if (!(await confirm({ title: 'Restore this backup?', message, yes: 'Replace' }))) return;
+
+    const restoring = showProgress('Restoring', onProgress => journal.restore(backup, onProgress));
+    const restored = await attempt(restoring, "Couldn't restore the backup. Nothing was changed.");
+    // Any other restore has the toast that offers Undo.
+    if (restored && damaged) toast('Backup restored');
   };
 }

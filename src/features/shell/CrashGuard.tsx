@@ -1,32 +1,50 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useSelect } from '../../services/journal/context';
+import { reportError } from '../../shared/errors';
 import { Button } from '../../shared/ui/Button';
-import { EmptyState } from '../../shared/ui/EmptyState';
-import { Screen } from '../../shared/ui/Screen';
+import { Loading } from '../../shared/ui/EmptyState';
+import { useRestore } from '../settings/useRestore';
+import { useSaveBackup } from '../settings/useSaveBackup';
+import { FailureScreen } from './FailureScreen';
 
-interface State {
-  crashed: boolean;
+interface Crash {
+  error: unknown;
+}
+
+function CrashScreen({ error, onRetry }: Crash & { onRetry: () => void }): ReactElement {
+  const [saveBackup, restore] = [useSaveBackup(), useRestore()];
+  // The cause may be a damaged row. Once the rows are checked, the shell says so instead.
+  const checked = useSelect(state => state.historyLoaded);
+  if (!checked) return <Loading />;
+  return (
+    <FailureScreen
+      icon="alert-circle-outline"
+      title="Something went wrong"
+      message="Slowleaf couldn't show this screen. Nothing was changed or deleted."
+      error={error}
+    >
+      <Button label="Try again" onPress={onRetry} />
+      <Button label="Save a backup" kind="other" onPress={saveBackup} />
+      <Button label="Restore a backup" kind="other" onPress={() => restore().then(onRetry)} />
+    </FailureScreen>
+  );
 }
 
 /** Catches a failure while drawing. Trying again starts from Inventory. */
-export class CrashGuard extends Component<{ children: ReactNode }, State> {
-  state: State = { crashed: false };
+export class CrashGuard extends Component<{ children: ReactNode }, { crash: Crash | null }> {
+  state: { crash: Crash | null } = { crash: null };
 
-  static getDerivedStateFromError(): State {
-    return { crashed: true };
+  static getDerivedStateFromError(error: unknown): { crash: Crash } {
+    return { crash: { error } };
+  }
+
+  componentDidCatch(error: unknown): void {
+    reportError('drawing a screen', error);
   }
 
   render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
-    return (
-      <Screen>
-        <EmptyState
-          icon="alert-circle-outline"
-          title="Something went wrong"
-          message="Slowleaf couldn't show this screen. Everything that you saved is safe."
-        >
-          <Button label="Try again" onPress={() => this.setState({ crashed: false })} />
-        </EmptyState>
-      </Screen>
-    );
+    const { crash } = this.state;
+    if (!crash) return this.props.children;
+    return <CrashScreen {...crash} onRetry={() => this.setState({ crash: null })} />;
   }
 }

@@ -1,9 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useJournal, useSelect } from '../../services/journal/context';
 import { Loading } from '../../shared/ui/EmptyState';
+import { InventoryViewProvider } from '../inventory/list/inventoryView';
+import { useRescueOffer } from '../settings/useRescue';
 import { CrashGuard } from './CrashGuard';
 import { Stack } from './Stack';
 import { StorageFailure } from './StorageFailure';
+import { useUndoToasts } from './useUndoToasts';
 
 /** Opens the journal, and shows the app or what stands in its way. */
 export function Shell(): ReactElement {
@@ -13,8 +16,16 @@ export function Shell(): ReactElement {
     load();
   }, [load]);
 
+  useUndoToasts();
+  useRescueOffer();
+
   if (status === 'opening') return <Loading />;
+  if (status !== 'ready') return <StorageFailure fault={status} />;
   return (
-    <CrashGuard>{status === 'ready' ? <Stack /> : <StorageFailure fault={status} />}</CrashGuard>
+    <CrashGuard>
+      <InventoryViewProvider>
+        <Stack />
+      </InventoryViewProvider>
+    </CrashGuard>
   );
 }

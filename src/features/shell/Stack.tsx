@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import type { ScreenProps, StackParams } from '../../shared/navigation';
 import { navigationTheme } from '../../shared/theme/libraryThemes';
 import { useTheme } from '../../shared/theme/theme';
@@ -8,6 +8,7 @@ import { YearComparisonScreen } from '../insights/YearComparisonScreen';
 import { ItemDetail } from '../inventory/detail/ItemDetail';
 import { ReadingsScreen } from '../inventory/detail/ReadingsScreen';
 import { ItemFormScreen } from '../inventory/form/ItemFormScreen';
+import { useInventoryView, WHOLE_INVENTORY } from '../inventory/list/inventoryView';
 import { useStageQuestions } from '../inventory/stageQuestions';
 import { ItemCheck } from '../reminders/ItemCheck';
 import { useOpenedReminders } from '../reminders/useOpenedReminders';
@@ -15,11 +16,11 @@ import { useRefusalNotice } from '../reminders/useRefusalNotice';
 import { useReminderClock } from '../reminders/useReminderClock';
 import { TastingForm } from '../tastings/form/TastingForm';
 import { ItemTastings } from '../tastings/ItemTastings';
-import { useDraftOffers } from '../tastings/useDraftOffers';
 import { useOpenTasting } from '../tastings/useOpenTasting';
 import { COVERING } from './covering';
 import { inScene } from './Scene';
 import { Tabs } from './Tabs';
+import { useDraftOffer } from './useDraftOffer';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 
@@ -28,9 +29,12 @@ const OPTIONS = { headerShown: false, presentation: COVERING.presentation };
 /** What goes on behind every screen while the journal is open. */
 function StartupEffects(): null {
   useReminderClock();
-  useOpenedReminders();
+  const view = useInventoryView();
+  useOpenedReminders(
+    useCallback(() => view.setState({ ...WHOLE_INVENTORY, filter: 'Due' }), [view]),
+  );
   useRefusalNotice();
-  useDraftOffers();
+  useDraftOffer();
   return null;
 }
 
@@ -52,13 +56,13 @@ function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
       itemId={itemId}
       Check={ItemCheck}
       Tastings={ItemTastings}
-      onAddTasting={() => openTasting(itemId, null)}
+      onAddTasting={() => openTasting({ itemId, tastingId: null })}
     />
   );
 }
 
 function TastingFormScreen({ route }: ScreenProps<'TastingForm'>): ReactElement {
-  return <TastingForm identity={route.params} onOffer={useStageQuestions().offer} />;
+  return <TastingForm params={route.params} onOffer={useStageQuestions().offer} />;
 }
 
 export function Stack(): ReactElement {

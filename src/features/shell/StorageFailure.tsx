@@ -1,12 +1,21 @@
 import type { ReactElement } from 'react';
-import { useJournal } from '../../services/journal/context';
+import { useJournal, useSelect } from '../../services/journal/context';
 import type { StorageFault } from '../../services/repository/repository';
 import { Button } from '../../shared/ui/Button';
-import { EmptyState, type Notice } from '../../shared/ui/EmptyState';
-import { Screen } from '../../shared/ui/Screen';
+import type { Notice } from '../../shared/ui/EmptyState';
+import { useRescue } from '../settings/useRescue';
 import { useRestore } from '../settings/useRestore';
+import { useStartOver } from '../settings/useStartOver';
+import { FailureScreen } from './FailureScreen';
 
-const NOTICES: Record<StorageFault, Notice> = {
+type Fault = StorageFault | 'crashed';
+
+const NOTICES: Record<Fault, Notice> = {
+  crashed: {
+    icon: 'alert-circle-outline',
+    title: 'Something went wrong',
+    message: 'A fault in Slowleaf kept your journal from opening. Nothing was changed or deleted.',
+  },
   unavailable: {
     icon: 'database-off-outline',
     title: "Couldn't open your journal",
@@ -17,7 +26,7 @@ const NOTICES: Record<StorageFault, Notice> = {
     icon: 'database-alert-outline',
     title: 'Your journal is damaged',
     message:
-      "Slowleaf can't read its file, and has left it as it is. If you restore a backup, the damaged file is kept aside.",
+      'Rescue copies all that can still be read into a new file. Whatever you choose, the damaged file is kept aside.',
   },
   newer: {
     icon: 'update',
@@ -31,16 +40,23 @@ const NOTICES: Record<StorageFault, Notice> = {
   },
 };
 
-/** Shown in place of the whole app, so that a fault is never mistaken for an empty humidor. */
-export function StorageFailure({ fault }: { fault: StorageFault }): ReactElement {
+export function StorageFailure({ fault }: { fault: Fault }): ReactElement {
   const { load } = useJournal();
-  const restore = useRestore();
+  const failure = useSelect(state => state.failure);
+  const [rescue, restore, startOver] = [useRescue(), useRestore(), useStartOver()];
+  const damaged = fault === 'damaged';
   return (
-    <Screen>
-      <EmptyState {...NOTICES[fault]}>
-        {fault !== 'inUse' && <Button label="Try again" onPress={load} />}
-        {fault === 'damaged' && <Button label="Restore a backup" kind="other" onPress={restore} />}
-      </EmptyState>
-    </Screen>
+    <FailureScreen {...NOTICES[fault]} error={failure}>
+      {damaged && (
+        <>
+          <Button label="Rescue" onPress={rescue} />
+          <Button label="Restore a backup" kind="other" onPress={restore} />
+          <Button label="Start over" kind="quiet" onPress={startOver} />
+        </>
+      )}
+      {fault !== 'inUse' && (
+        <Button label="Try again" kind={damaged ? 'quiet' : 'main'} onPress={load} />
+      )}
+    </FailureScreen>
   );
 }

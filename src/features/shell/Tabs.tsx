@@ -7,12 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabParams } from '../../shared/navigation';
 import { useTheme } from '../../shared/theme/theme';
 import { typeScale } from '../../shared/theme/type';
+import { Button } from '../../shared/ui/Button';
 import { Icon, type IconName } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
 import { InsightsScreen } from '../insights/InsightsScreen';
 import { InventoryScreen } from '../inventory/list/InventoryScreen';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { useRestore } from '../settings/useRestore';
 import { TimelineScreen } from '../tastings/timeline/TimelineScreen';
 import { inScene } from './Scene';
 
@@ -41,6 +43,11 @@ function tab(icon: IconName): BottomTabNavigationOptions {
   };
 }
 
+function Inventory(): ReactElement {
+  const waysIn = <Button label="Restore a backup" kind="quiet" onPress={useRestore()} />;
+  return <InventoryScreen waysIn={waysIn} />;
+}
+
 function Settings(): ReactElement {
   return <SettingsScreen reminders={<ReminderSettings />} />;
 }
@@ -59,7 +66,7 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: 62 + bottom, paddingTop: 2 },
       })}
     >
-      <Screen name="Inventory" component={InventoryScreen} options={tab('archive-outline')} />
+      <Screen name="Inventory" component={Inventory} options={tab('archive-outline')} />
       <Screen name="Timeline" component={TimelineScreen} options={tab('timeline-clock-outline')} />
       <Screen name="Insights" component={InsightsScreen} options={tab('chart-donut')} />
       <Screen name="Settings" component={Settings} options={tab('cog-outline')} />

@@ -2,8 +2,8 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelect, useTastings } from '../../services/journal/context';
 import { idOf } from '../../shared/collections';
+import type { Tasting } from '../../shared/domain/records/entries';
 import { countTags, rankTags } from '../../shared/domain/records/flavors';
-import type { Tasting } from '../../shared/domain/records/records';
 import { averageRating } from '../../shared/domain/tastings/ratings';
 import { dotted, formatAverage, formatCount } from '../../shared/domain/text/format';
 import { useStack } from '../../shared/navigation';
@@ -13,6 +13,7 @@ import { List } from '../../shared/ui/List';
 import { Row } from '../../shared/ui/Row';
 import { Text } from '../../shared/ui/Text';
 import { TextButton } from '../../shared/ui/TextButton';
+import { ItemDrafts } from './ItemDrafts';
 import { TastingCard } from './TastingCard';
 import { useOpenTasting } from './useOpenTasting';
 
@@ -74,6 +75,7 @@ export const ItemTastings = memo(({ itemId, header }: Props): ReactElement => {
       <>
         {header}
         {loaded ? <Summary itemId={itemId} tastings={tastings} /> : <Loading />}
+        <ItemDrafts itemId={itemId} />
       </>
     ),
     [header, loaded, itemId, tastings],

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ageAt, formatDay } from '../../shared/domain/days';
-import type { Tasting } from '../../shared/domain/records/records';
+import type { Tasting } from '../../shared/domain/records/entries';
 import { strengthLabel } from '../../shared/domain/text/format';
 import { TagBadges } from '../../shared/ui/Badge';
 import { Card } from '../../shared/ui/Card';
@@ -14,8 +14,7 @@ import type { OpenTasting } from './useOpenTasting';
 interface Props {
   tasting: Tasting;
   productionYear: number | null;
-  /** Without it the card is only a glance, with the start of the notes. */
-  onOpen?: OpenTasting;
+  onOpen: OpenTasting;
 }
 
 export const TastingCard = memo(({ tasting, productionYear, onOpen }: Props): ReactElement => {
@@ -26,7 +25,7 @@ export const TastingCard = memo(({ tasting, productionYear, onOpen }: Props): Re
   return (
     <Card
       label={spoken(day, age, rating && starsLabel(rating), strength, ...flavorTags, notes)}
-      onPress={onOpen && (() => onOpen(itemId, id))}
+      onPress={() => onOpen({ itemId, tastingId: id })}
     >
       <Row wrap spread>
         <Row wrap baseline>
@@ -46,7 +45,7 @@ export const TastingCard = memo(({ tasting, productionYear, onOpen }: Props): Re
           </Text>
         )}
       </TagBadges>
-      {notes !== null && <Text numberOfLines={onOpen ? undefined : 3}>{notes}</Text>}
+      {notes !== null && <Text>{notes}</Text>}
     </Card>
   );
 });

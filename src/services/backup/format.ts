@@ -1,49 +1,62 @@
-import * as z from 'zod';
-import { humidity, itemLimits, tastingLimits } from '../../shared/domain/records/limits';
-import type { Instant, Records } from '../../shared/domain/records/records';
+import * as v from 'valibot';
+import { isDay } from '../../shared/domain/days';
+import { draftSchema, itemDraftSchema } from '../../shared/domain/records/drafts';
+import { readingSchema, roundSchema, tastingSchema } from '../../shared/domain/records/entries';
+import { itemSchema } from '../../shared/domain/records/item';
+import { A_REAL_TIME, instantValue, orderedTags } from '../../shared/domain/records/limits';
+import type { ListName, Records } from '../../shared/domain/records/records';
+import { choicesSchema, settingsSchema } from '../../shared/domain/records/settings';
 
 export const FORMAT = 'slowleaf-backup';
-export const VERSION = 1;
 
-const ID = 'Use 1 to 64 letters, digits, hyphens or underscores';
-const id = z.string(ID).regex(/^[\w-]{1,64}$/, ID);
+const ISO_TIME = /^[\d-]{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
-const instant = z.iso
-  .datetime({ offset: true, error: 'Use a time such as 2026-11-14T20:30:00Z' })
-  .transform(text => Date.parse(text));
+/** A backup writes times as text. Their fields are those whose names end in "At". */
+export const timeText = v.pipe(
+  v.custom<string>(
+    value => typeof value === 'string' && ISO_TIME.test(value) && isDay(value.slice(0, 10)),
+    A_REAL_TIME,
+  ),
+  v.transform(Date.parse),
+  instantValue,
+);
 
-const ORDER = 'Use a whole number from 1 to 2,000,000,000';
-const entry = { id, itemId: id, entryOrder: z.int(ORDER).min(1, ORDER).max(2e9, ORDER) };
+// The schemas are strict, since a misspelled field would otherwise be dropped without a word.
 
-// Strict, since a misspelled field would otherwise be dropped without a word.
-export const backupItem = z.strictObject({
-  id,
-  ...itemLimits.shape,
-  stageChangedAt: instant,
-  lastCheckedAt: instant.nullable(),
-  createdAt: instant,
-  updatedAt: instant,
+/** The records of each list. An item's humidity is left out: its latest reading says it. */
+export const BACKUP_LISTS = {
+  items: v.strictObject({
+    ...v.omit(itemSchema, ['humidityPct']).entries,
+    flavorTags: orderedTags,
+    stageChangedAt: timeText,
+    lastCheckedAt: v.nullable(timeText),
+    createdAt: timeText,
+    updatedAt: timeText,
+  }),
+  readings: v.strictObject({ ...readingSchema.entries, recordedAt: timeText }),
+  rounds: v.strictObject({
+    ...roundSchema.entries,
+    recordedAt: timeText,
+    itemIds: v.pipe(
+      roundSchema.entries.itemIds,
+      v.transform(ids => [...new Set(ids)].sort()),
+    ),
+  }),
+  tastings: v.strictObject({
+    ...tastingSchema.entries,
+    flavorTags: orderedTags,
+    createdAt: timeText,
+  }),
+  drafts: v.strictObject({ ...draftSchema.entries, flavorTags: orderedTags, updatedAt: timeText }),
+} satisfies Record<ListName, v.GenericSchema>;
+
+/** All that a backup has one of. Each is null where its format did not hold it. */
+export const backupHead = v.object({
+  savedAt: v.nullable(timeText),
+  // Permission belongs to the phone.
+  settings: v.nullable(v.omit(settingsSchema, ['notificationPermission'])),
+  choices: v.nullable(choicesSchema),
+  itemDraft: v.nullable(v.strictObject({ ...itemDraftSchema.entries, updatedAt: timeText })),
 });
-export const backupReading = z.strictObject({ ...entry, pct: humidity, recordedAt: instant });
-export const backupTasting = z.strictObject({
-  ...entry,
-  ...tastingLimits.shape,
-  createdAt: instant,
-});
 
-/** Times are written as text. An item's humidity is left out: its latest reading says it. */
-function written(field: string, value: unknown): unknown {
-  if (field === 'humidityPct') return undefined;
-  return typeof value === 'number' && field.endsWith('At') ? new Date(value).toISOString() : value;
-}
-
-/** One record a line, so that the file can be read and compared by eye. */
-export function writeBackup({ items, readings, tastings }: Records, savedAt: Instant): string {
-  const head = JSON.stringify({ format: FORMAT, version: VERSION, savedAt }, written).slice(1, -1);
-  const lists = Object.entries<object[]>({ items, readings, tastings }).map(
-    ([name, records]) =>
-      `"${name}":[\n${records.map(record => JSON.stringify(record, written)).join(',\n')}\n]`,
-  );
-  // Unescaped, the replacement character would look like damage when the file is read back.
-  return `{${[head, ...lists].join(',\n')}}\n`.replace(/\ufffd/g, '\\ufffd');
-}
+export type Backup = Omit<v.InferOutput<typeof backupHead>, 'itemDraft'> & { records: Records };

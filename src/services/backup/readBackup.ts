@@ -1,129 +1,80 @@
-import * as z from 'zod';
-import { chunks } from '../../shared/collections';
-import type { Entry, Records } from '../../shared/domain/records/records';
-import { storableText } from '../../shared/domain/text/clean';
-import { formatCount } from '../../shared/domain/text/format';
-import { yieldToScreen, type OnProgress } from '../../shared/tasks';
-import { BackupError } from './backupFiles';
-import { backupItem, backupReading, backupTasting, FORMAT, VERSION } from './format';
+import * as v from 'valibot';
+import { fromKeys, keysOf } from '../../shared/collections';
+import { withLatestHumidity } from '../../shared/domain/humidity/readings';
+import { draftable } from '../../shared/domain/records/drafts';
+import { firstEnteredFirst } from '../../shared/domain/records/entries';
+import { wholeNumber } from '../../shared/domain/records/limits';
+import { brokenLink, describeIssue, nameRecord } from '../../shared/domain/records/problems';
+import type { ListName, Records } from '../../shared/domain/records/records';
+import { Refusal } from '../../shared/errors';
+import { inSlices, type OnProgress } from '../../shared/tasks';
+import { BACKUP_LISTS, backupHead, FORMAT, type Backup } from './format';
+import { NOT_A_BACKUP, parseJson } from './parseJson';
+import { UPGRADES, VERSION, type BackupJson } from './upgrades';
 
-const RECORDS_AT_A_TIME = 2000;
-
-const list = z.array(z.unknown(), 'Use a list');
-const lists = z.object({ items: list, readings: list, tastings: list });
-const versioned = z.object({ version: z.int('Use a whole number').min(1, 'Use 1 or more') });
-
-function parseJson(text: string): unknown {
-  // trim also takes off a byte-order mark.
-  const json = text.trim();
-  if (json === '') throw new BackupError('This file is empty.');
-  try {
-    return JSON.parse(json);
-  } catch {
-    throw new BackupError(
-      json.startsWith('{') || json.includes(FORMAT)
-        ? "This file is cut off or garbled: it isn't complete JSON."
-        : "This file isn't a Slowleaf backup. A backup is JSON, saved as UTF-8 text.",
-    );
-  }
-}
-
-function describeIssue(issue: z.core.$ZodIssue, record: unknown): string {
-  if (issue.code === 'unrecognized_keys') return `has an unknown field, ${brief(issue.keys[0])}`;
-  if (issue.path.length === 0) return "isn't a record";
-  const field = String(issue.path[0]);
-  // Not the issue's own input, which may have been cleaned and so not be what the file says.
-  const value = issue.path.reduce((parent: unknown, key) => Object(parent)[key], record);
-  if (value === undefined) return `has no ${field}`;
-  return `has a bad ${field}, ${brief(value)}. ${issue.message}`;
-}
-
-function brief(value: unknown): string {
-  const text = JSON.stringify(value);
-  return text.length > 40 ? `${storableText(text.slice(0, 40))}…` : text;
-}
+const LIST_NAMES = keysOf(BACKUP_LISTS);
+const uncheckedLists = v.object(
+  fromKeys(LIST_NAMES, () => v.custom<unknown[]>(Array.isArray, 'Use a list')),
+);
+const versioned = v.object({ version: wholeNumber(1, Infinity, 'Use a whole number from 1 up') });
 
 /** `place` says where the value stands in the file. */
-function checked<T>(schema: z.ZodType<T>, value: unknown, place: () => string): T {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  throw new BackupError(`${place()} ${describeIssue(result.error.issues[0], value)}.`);
+function checked<T>(
+  schema: v.GenericSchema<unknown, T>,
+  value: unknown,
+  place: () => string = () => 'This backup',
+): T {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (result.success) return result.output;
+  throw new Refusal(`${place()}: ${describeIssue(result.issues[0])}`);
 }
 
-const nth = (noun: string, index: number): string => `${noun} ${formatCount(index + 1)}`;
-
-function refuseRepeats<T>(noun: string, records: readonly T[], field: keyof T & string): void {
-  const seen = new Set<unknown>();
-  records.forEach(({ [field]: value }, index) => {
-    if (seen.has(value)) {
-      throw new BackupError(`${nth(noun, index)} repeats the ${field} ${brief(value)}.`);
-    }
-    seen.add(value);
-  });
+function inTodaysFormat(json: unknown): BackupJson {
+  if (Object(json).format !== FORMAT) throw new Refusal(NOT_A_BACKUP);
+  const { version } = checked(versioned, json);
+  if (version > VERSION) {
+    throw new Refusal('This backup comes from a newer version of Slowleaf. Update the app first.');
+  }
+  return UPGRADES.slice(version - 1).reduce((file, upgrade) => upgrade(file), json as BackupJson);
 }
 
-function inEntryOrder<T extends Entry>(noun: string, entries: T[], itemIds: Set<string>): T[] {
-  refuseRepeats<Entry>(noun, entries, 'entryOrder');
-  const orphan = entries.findIndex(entry => !itemIds.has(entry.itemId));
-  if (orphan >= 0) {
-    throw new BackupError(`${nth(noun, orphan)} belongs to an item that isn't in the file.`);
-  }
-  return entries.sort((a, b) => a.entryOrder - b.entryOrder);
-}
-
-/** Checks the whole file. Throws a BackupError that names the first thing wrong with it. */
-export async function readBackup(text: string, onProgress?: OnProgress): Promise<Records> {
-  const json = parseJson(text);
-  if (!z.object({ format: z.literal(FORMAT) }).safeParse(json).success) {
-    throw new BackupError("This file isn't a Slowleaf backup.");
-  }
-  if (text.includes('\ufffd')) {
-    throw new BackupError(
-      "Some of this backup's letters can't be read. Save the file as UTF-8 text.",
-    );
-  }
-  if (checked(versioned, json, () => 'This backup').version > VERSION) {
-    throw new BackupError(
-      'This backup comes from a newer version of Slowleaf. Update the app first.',
-    );
-  }
-  const file = checked(lists, json, () => 'This backup');
-  const total = file.items.length + file.readings.length + file.tastings.length;
+/** Checks the whole of a parsed backup. Throws a Refusal that names the first thing wrong. */
+export async function checkBackup(json: unknown, onProgress?: OnProgress): Promise<Backup> {
+  const file = inTodaysFormat(json);
+  const lists = checked(uncheckedLists, file);
+  const { itemDraft, ...head } = checked(backupHead, file);
+  const total = LIST_NAMES.reduce((sum, name) => sum + lists[name].length, 0);
   let done = 0;
 
-  async function read<T extends { id: string }>(
-    noun: string,
-    schema: z.ZodType<T>,
-    values: unknown[],
-  ): Promise<T[]> {
-    const records: T[] = [];
-    const place = (): string => nth(noun, records.length);
-    for (const some of chunks(values, RECORDS_AT_A_TIME)) {
-      for (const value of some) records.push(checked(schema, value, place));
-      done += some.length;
-      onProgress?.(done / total);
-      await yieldToScreen();
-    }
-    refuseRepeats<{ id: string }>(noun, records, 'id');
-    return records;
+  async function read<T>(name: ListName, schema: v.GenericSchema<unknown, T>): Promise<T[]> {
+    const list: T[] = [];
+    const place = (): string => nameRecord(lists, name, list.length);
+    await inSlices(
+      lists[name],
+      value => list.push(checked(schema, value, place)),
+      () => onProgress?.((done + list.length) / total),
+    );
+    done += list.length;
+    return list;
   }
 
-  const items = await read('Item', backupItem, file.items);
-  const ids = new Set(items.map(item => item.id));
-  const readings = inEntryOrder(
-    'Reading',
-    await read('Reading', backupReading, file.readings),
-    ids,
-  );
-  const tastings = inEntryOrder(
-    'Tasting',
-    await read('Tasting', backupTasting, file.tastings),
-    ids,
-  );
-  const latest = new Map(readings.map(reading => [reading.itemId, reading.pct]));
-  return {
-    items: items.map(item => ({ ...item, humidityPct: latest.get(item.id) ?? null })),
+  const items = await read('items', BACKUP_LISTS.items);
+  const readings = await read('readings', BACKUP_LISTS.readings);
+  const rounds = await read('rounds', BACKUP_LISTS.rounds);
+  const records: Records = {
+    items: withLatestHumidity(items, [...readings, ...rounds]),
     readings,
-    tastings,
+    rounds,
+    tastings: await read('tastings', BACKUP_LISTS.tastings),
+    drafts: (await read('drafts', BACKUP_LISTS.drafts)).map(draftable),
+    itemDraft: itemDraft && { ...itemDraft, input: draftable(itemDraft.input) },
   };
+  const problem = brokenLink(records);
+  if (problem) throw new Refusal(problem);
+  for (const entries of [readings, rounds, records.tastings]) entries.sort(firstEnteredFirst);
+  return { ...head, records };
+}
+
+export async function readBackup(bytes: Uint8Array, onProgress?: OnProgress): Promise<Backup> {
+  return checkBackup(parseJson(bytes), onProgress);
 }

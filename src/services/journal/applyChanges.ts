@@ -1,8 +1,15 @@
-import { groupBy, idOf } from '../../shared/collections';
-import { lastEnteredFirst, newestTastingFirst } from '../../shared/domain/items/order';
-import type { Change } from '../../shared/domain/records/changes';
-import type { ById, ByItem, Draft, Entry } from '../../shared/domain/records/records';
-import { entriesOf, NO_RECORDS, type JournalState } from './state';
+import { groupBy, idOf, valuesAt, type ById } from '../../shared/collections';
+import type { Change, EntryKey } from '../../shared/domain/records/changes';
+import type { Draft } from '../../shared/domain/records/drafts';
+import {
+  lastEnteredFirst,
+  newestTastingFirst,
+  type Entry,
+  type ItemEntry,
+  type Round,
+} from '../../shared/domain/records/entries';
+import { entriesOf, type ByItem } from '../../shared/domain/records/records';
+import { NOTHING_STORED, type StoredState } from './state';
 
 function withAll<T>(map: ById<T>, records: readonly T[], keyOf: (record: T) => string): ById<T> {
   const next = new Map(map);
@@ -19,12 +26,12 @@ function without<T>(map: ById<T>, keys: readonly string[]): ById<T> {
 function withoutDrafts(
   drafts: ById<Draft>,
   owner: 'itemId' | 'tastingId',
-  id: string,
+  ids: readonly string[],
 ): ById<Draft> {
-  return new Map([...drafts].filter(([, draft]) => draft[owner] !== id));
+  return new Map([...drafts].filter(([, draft]) => !ids.some(id => id === draft[owner])));
 }
 
-function withEntries<T extends Entry>(
+function withEntries<T extends ItemEntry>(
   map: ByItem<T>,
   entries: readonly T[],
   order: (a: T, b: T) => number,
@@ -36,60 +43,94 @@ function withEntries<T extends Entry>(
   return next;
 }
 
-function withoutEntry<T extends Entry>(
-  map: ByItem<T>,
-  { id, itemId }: Pick<Entry, 'id' | 'itemId'>,
-): ByItem<T> {
-  const left = entriesOf(map, itemId).filter(entry => entry.id !== id);
-  return left.length > 0 ? new Map(map).set(itemId, left) : without(map, [itemId]);
+function withoutEntries<T extends ItemEntry>(map: ByItem<T>, keys: readonly EntryKey[]): ByItem<T> {
+  const next = new Map(map);
+  const ids = new Set(keys.map(idOf));
+  for (const itemId of new Set(keys.map(key => key.itemId))) {
+    const left = entriesOf(map, itemId).filter(entry => !ids.has(entry.id));
+    if (left.length > 0) next.set(itemId, left);
+    else next.delete(itemId);
+  }
+  return next;
 }
 
-function lastEntry(state: JournalState, entries: readonly Entry[]): number {
+function withMembers(
+  rounds: ById<Round>,
+  changed: readonly Entry[],
+  members: (itemIds: string[]) => string[],
+): ById<Round> {
+  const updated = valuesAt(rounds, changed.map(idOf)).map(round => ({
+    ...round,
+    itemIds: members(round.itemIds),
+  }));
+  return withAll(rounds, updated, idOf);
+}
+
+function lastEntry(state: StoredState, entries: readonly Entry[]): number {
   return entries.reduce((last, entry) => Math.max(last, entry.entryOrder), state.lastEntry);
 }
 
-function effectOf(state: JournalState, change: Change): Partial<JournalState> {
+function effectOf(state: StoredState, change: Change): Partial<StoredState> {
   switch (change.kind) {
     case 'addItems':
       return { items: withAll(state.items, change.items, idOf) };
     case 'updateItems': {
-      const found = change.ids.flatMap(id => state.items.get(id) ?? []);
-      const updated = found.map(item => ({ ...item, ...change.patch }));
+      const updated = change.patches.flatMap(patch => {
+        const item = state.items.get(patch.id);
+        return item ? { ...item, ...patch } : [];
+      });
       return { items: withAll(state.items, updated, idOf) };
     }
-    case 'deleteItem':
+    case 'deleteItems':
       return {
-        items: without(state.items, [change.id]),
-        readings: without(state.readings, [change.id]),
-        tastings: without(state.tastings, [change.id]),
-        reminders: without(state.reminders, [change.id]),
-        drafts: withoutDrafts(state.drafts, 'itemId', change.id),
+        items: without(state.items, change.ids),
+        readings: without(state.readings, change.ids),
+        tastings: without(state.tastings, change.ids),
+        reminders: without(state.reminders, change.ids),
+        drafts: withoutDrafts(state.drafts, 'itemId', change.ids),
       };
     case 'addReadings':
       return {
         readings: withEntries(state.readings, change.readings, lastEnteredFirst),
         lastEntry: lastEntry(state, change.readings),
       };
-    case 'deleteReading':
-      return { readings: withoutEntry(state.readings, change) };
+    case 'deleteReadings':
+      return { readings: withoutEntries(state.readings, change.readings) };
+    case 'addRounds':
+      return {
+        rounds: withAll(state.rounds, change.rounds, idOf),
+        lastEntry: lastEntry(state, change.rounds),
+      };
+    case 'deleteRounds':
+      return { rounds: without(state.rounds, change.rounds.map(idOf)) };
+    case 'joinRounds':
+      return {
+        rounds: withMembers(state.rounds, change.rounds, ids => [...ids, change.itemId].sort()),
+      };
+    case 'leaveRounds': {
+      const others = (ids: string[]): string[] => ids.filter(id => id !== change.itemId);
+      return { rounds: withMembers(state.rounds, change.rounds, others) };
+    }
     case 'addTastings':
       return {
         tastings: withEntries(state.tastings, change.tastings, newestTastingFirst),
         lastEntry: lastEntry(state, change.tastings),
       };
     case 'updateTasting': {
-      const others = withoutEntry(state.tastings, change.tasting);
+      const others = withoutEntries(state.tastings, [change.tasting]);
       return { tastings: withEntries(others, [change.tasting], newestTastingFirst) };
     }
-    case 'deleteTasting':
+    case 'deleteTastings':
       return {
-        tastings: withoutEntry(state.tastings, change),
-        drafts: withoutDrafts(state.drafts, 'tastingId', change.id),
+        tastings: withoutEntries(state.tastings, change.tastings),
+        drafts: withoutDrafts(state.drafts, 'tastingId', change.tastings.map(idOf)),
       };
-    case 'putDraft':
-      return { drafts: withAll(state.drafts, [change.draft], idOf) };
-    case 'deleteDraft':
-      return { drafts: without(state.drafts, [change.id]) };
+    case 'putDrafts':
+      return { drafts: withAll(state.drafts, change.drafts, idOf) };
+    case 'deleteDrafts':
+      return { drafts: without(state.drafts, change.ids) };
+    case 'setItemDraft':
+      return { itemDraft: change.itemDraft };
     case 'putReminders':
       return { reminders: withAll(state.reminders, change.reminders, row => row.itemId) };
     case 'deleteReminders':
@@ -97,11 +138,14 @@ function effectOf(state: JournalState, change: Change): Partial<JournalState> {
     case 'putSettings':
       return { settings: change.settings };
     case 'deleteRecords':
-      return { ...NO_RECORDS, reminded: null };
+      return { ...NOTHING_STORED, generation: state.generation + 1 };
   }
 }
 
 /** Whatever the changes leave alone keeps its identity, so that only what changed is redrawn. */
-export function applyChanges(state: JournalState, changes: readonly Change[]): JournalState {
+export function applyChanges<State extends StoredState>(
+  state: State,
+  changes: readonly Change[],
+): State {
   return changes.reduce((next, change) => ({ ...next, ...effectOf(next, change) }), state);
 }

@@ -1,9 +1,13 @@
-import { createContext, useContext, useRef } from 'react';
+import { createContext, useContext, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
-import type { Day, Item, Reading, Tasting } from '../../shared/domain/records/records';
+import type { Day } from '../../shared/domain/days';
+import type { Reading, Tasting } from '../../shared/domain/records/entries';
+import type { Item } from '../../shared/domain/records/item';
+import { entriesOf } from '../../shared/domain/records/records';
+import { isDue } from '../../shared/domain/reminders/due';
 import { useInView } from '../../shared/ui/inView';
 import type { Journal } from './journal';
-import { entriesOf, type JournalState } from './state';
+import type { JournalState } from './state';
 
 export const JournalContext = createContext<Journal | null>(null);
 
@@ -29,9 +33,10 @@ export function useSelectInView<T>(selector: (state: JournalState) => T): T {
 }
 
 /** A deleted item stays as it last was, so that its screen is whole while it slides away. */
-export function useItem(id: string): Item | undefined {
+export function useItem(id: string | null): Item | undefined {
   const last = useRef<Item>(undefined);
-  last.current = useSelect(state => state.items.get(id)) ?? last.current;
+  last.current =
+    useSelect(state => (id === null ? undefined : state.items.get(id))) ?? last.current;
   return last.current;
 }
 
@@ -50,4 +55,17 @@ export function useTastings(itemId: string): readonly Tasting[] {
 
 export function useReadings(itemId: string): readonly Reading[] {
   return useSelect(state => entriesOf(state.readings, itemId));
+}
+
+/** The items that are due for a check. */
+export function useDueItems(): ReadonlySet<Item> {
+  const items = useSelectInView(state => state.items);
+  const settings = useSelectInView(state => state.settings);
+  const reminders = useSelectInView(state => state.reminders);
+  // With reminders off nothing is due, so the minutes can pass unnoticed.
+  const now = useSelectInView(state => (state.settings.agingReminders ? state.now : 0));
+  return useMemo(
+    () => new Set([...items.values()].filter(item => isDue(item, { settings, reminders }, now))),
+    [items, settings, reminders, now],
+  );
 }

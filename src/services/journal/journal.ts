@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { dayOf } from '../../shared/domain/days';
-import type { Day } from '../../shared/domain/records/records';
-import type { BackupFiles } from '../backup/backupFiles';
-import type { Flags } from '../flags';
+import { dayOf, type Day } from '../../shared/domain/days';
+import type { Files } from '../files/files';
 import type { Notifier } from '../notifications/notifications';
 import { dataCommands, type DataCommands } from './dataCommands';
+import { draftCommands, type DraftCommands } from './draftCommands';
+import { humidityCommands, type HumidityCommands } from './humidityCommands';
 import { itemCommands, type ItemCommands } from './itemCommands';
 import type { LaunchSettings } from './launchSettings';
 import { createLoader } from './loader';
@@ -12,57 +12,67 @@ import { reminderCommands, type ReminderCommands } from './reminderCommands';
 import { createReminderSync } from './reminderSync';
 import { initialState, type JournalState, type JournalStore } from './state';
 import { tastingCommands, type TastingCommands } from './tastingCommands';
-import { createWriter } from './writer';
+import { createWriter, type Writer } from './writer';
 
 /** The store, and everything that screens can do. A command that cannot commit throws. */
-export interface Journal extends ItemCommands, TastingCommands, ReminderCommands, DataCommands {
+export interface Journal
+  extends
+    ItemCommands,
+    HumidityCommands,
+    TastingCommands,
+    DraftCommands,
+    ReminderCommands,
+    DataCommands {
   store: JournalStore;
+  files: Files;
   /** Opens the journal, or tries again. Resolves when all of it is loaded and checked. */
   load(): Promise<void>;
-  /** The state, once readings and tastings are in it. */
+  /** The state, once history is in it. */
   wholeState(): Promise<JournalState>;
   today(): Day;
-  /** Brings the time that screens draw by up to date. */
+  /** Brings the time that screens draw by up to date, and syncs if a reminder's time has passed. */
   tick(): void;
   syncReminders(): Promise<void>;
-  remember(flags: Partial<Flags>): void;
-  pickBackup: BackupFiles['pick'];
+  remember: Writer['remember'];
   onReminderOpened: Notifier['onOpen'];
   openNotificationSettings: Notifier['openSettings'];
 }
 
 export function createJournal(launch: LaunchSettings): Journal {
-  const { notifier, flagStorage, files, clock } = launch;
+  const { notifier, files, clock } = launch;
   const store: JournalStore = createStore(() => initialState(clock()));
   const loader = createLoader(store, launch);
   const writer = createWriter(store, loader, launch);
   const reminders = createReminderSync(store, writer, launch);
-  const tick = (): void => store.setState({ now: clock() });
 
-  // Loading changes both, so this covers the launch as well as each write.
-  store.subscribe((state, before) => {
-    if (state.items === before.items && state.settings === before.settings) return;
-    tick();
+  store.subscribe(({ items, settings, historyLoaded, flags }, before) => {
+    const same = items === before.items && settings === before.settings;
+    if (!historyLoaded || (same && before.historyLoaded)) return;
+    store.setState({ now: clock() });
+    if (items.size > 0 && !flags.journalKept) writer.remember({ journalKept: true });
     reminders.sync();
   });
 
   return {
     ...itemCommands(writer),
+    ...humidityCommands(writer),
     ...tastingCommands(writer),
-    ...reminderCommands(store, writer, reminders, notifier),
+    ...draftCommands(writer),
+    ...reminderCommands(store, writer, reminders),
     ...dataCommands(store, writer, loader, reminders, launch),
     store,
+    files,
     load: loader.load,
     wholeState: () => loader.history().then(store.getState),
     today: () => dayOf(clock()),
-    tick,
-    syncReminders: reminders.sync,
-    remember(chosen) {
-      const flags = { ...store.getState().flags, ...chosen };
-      store.setState({ flags });
-      flagStorage.write(flags);
+    tick() {
+      const now = clock();
+      store.setState({ now });
+      const rows = [...store.getState().reminders.values()];
+      if (rows.some(({ fireAt }) => fireAt !== null && fireAt <= now)) reminders.sync();
     },
-    pickBackup: () => files.pick(),
+    syncReminders: reminders.sync,
+    remember: writer.remember,
     onReminderOpened: listener => notifier.onOpen(listener),
     openNotificationSettings: () => notifier.openSettings(),
   };

@@ -1,5 +1,5 @@
-import type { Instant } from '../../shared/domain/records/records';
-import type { BackupFiles } from '../backup/backupFiles';
+import type { Instant } from '../../shared/domain/days';
+import type { Files } from '../files/files';
 import type { FlagStorage } from '../flags';
 import type { Notifier } from '../notifications/notifications';
 import type { Repository } from '../repository/repository';
@@ -9,6 +9,6 @@ export interface LaunchSettings {
   repository: Repository;
   notifier: Notifier;
   flagStorage: FlagStorage;
-  files: BackupFiles;
+  files: Files;
   clock: () => Instant;
 }

@@ -1,13 +1,16 @@
+import { reportError } from '../../shared/errors';
 import { coalesced, createQueue, yieldToScreen } from '../../shared/tasks';
+import type { Flags } from '../flags';
 import { StorageError, type Snapshot } from '../repository/repository';
 import { applyChanges } from './applyChanges';
+import { checkRows } from './checkRows';
 import type { LaunchSettings } from './launchSettings';
-import { initialState, type JournalStore } from './state';
+import { initialState, type JournalState, type JournalStore } from './state';
 
 export interface Loader {
   /** Fills the store: items first, then history. A failure ends up in `status`, not thrown. */
   load(): Promise<void>;
-  /** Resolves once readings and tastings are in the store, and rejects if they cannot be read. */
+  /** Resolves once history is in the store, and rejects if it cannot be read. */
   history(): Promise<void>;
 }
 
@@ -17,11 +20,11 @@ export function createLoader(
 ): Loader {
   let reading: Promise<void> | undefined;
 
-  /** Each try waits a while for the other user of the storage to let go. */
-  async function openWhenFree(): Promise<Snapshot> {
+  /** A browser's storage may be held by another tab. Each try waits a while for it to close. */
+  async function openWhenFree(flags: Promise<Flags>): Promise<Snapshot> {
     for (;;) {
       try {
-        return await repository.open();
+        return await repository.open(async () => (await flags).journalKept);
       } catch (error) {
         if (!(error instanceof StorageError && error.fault === 'inUse')) throw error;
         store.setState({ status: 'inUse' });
@@ -30,23 +33,26 @@ export function createLoader(
   }
 
   async function read(): Promise<void> {
-    const [snapshot, flags] = await Promise.all([openWhenFree(), flagStorage.read()]);
+    const flags = flagStorage.read();
+    const snapshot = await openWhenFree(flags);
+    const { settings, items, drafts, itemDraft } = snapshot;
+    const opened: JournalState = { ...initialState(clock()), status: 'ready', flags: await flags };
     store.setState(
-      applyChanges(
-        { ...initialState(clock()), status: 'ready', settings: snapshot.settings, flags },
-        [
-          { kind: 'addItems', items: snapshot.items },
-          { kind: 'putReminders', reminders: snapshot.reminders },
-          ...snapshot.drafts.map(draft => ({ kind: 'putDraft' as const, draft })),
-        ],
-      ),
+      applyChanges({ ...opened, settings, itemDraft }, [
+        { kind: 'addItems', items },
+        { kind: 'putDrafts', drafts },
+      ]),
     );
+    // The first card is drawn before any row is checked.
     await yieldToScreen();
-    const { readings, tastings } = await repository.readHistory();
+    const history = await repository.readHistory();
+    await checkRows({ ...snapshot, ...history });
     store.setState(state =>
       applyChanges({ ...state, historyLoaded: true }, [
-        { kind: 'addReadings', readings },
-        { kind: 'addTastings', tastings },
+        { kind: 'addReadings', readings: history.readings },
+        { kind: 'addRounds', rounds: history.rounds },
+        { kind: 'addTastings', tastings: history.tastings },
+        { kind: 'putReminders', reminders: history.reminders },
       ]),
     );
   }
@@ -57,8 +63,12 @@ export function createLoader(
       reading = read();
       await reading;
       await repository.verify();
-    } catch (error) {
-      store.setState({ status: error instanceof StorageError ? error.fault : 'unavailable' });
+    } catch (failure) {
+      reportError('opening the journal', failure);
+      store.setState({
+        status: failure instanceof StorageError ? failure.fault : 'crashed',
+        failure,
+      });
     }
   }
 

@@ -1,19 +1,19 @@
+import { differs, valuesAt } from '../../shared/collections';
 import { markChecked } from '../../shared/domain/items/itemChanges';
-import type { ReminderInterval, Settings } from '../../shared/domain/records/records';
-import { itemsAnnouncedBy } from '../../shared/domain/reminders/plan';
-import type { Notifier, OpenedReminder } from '../notifications/notifications';
+import type { ReminderInterval, Settings } from '../../shared/domain/records/settings';
+import { countsAsCheck } from '../../shared/domain/reminders/notification';
+import { countOf } from '../../shared/domain/text/format';
+import type { OpenedReminder } from '../notifications/notifications';
 import type { ReminderSync } from './reminderSync';
 import type { JournalStore } from './state';
 import type { Writer } from './writer';
 
 export interface ReminderCommands {
-  /** Turning them on is the one place that asks for permission. */
   setReminders(on: boolean): Promise<void>;
   setReminderInterval(days: ReminderInterval): Promise<void>;
-  markChecked(itemIds: readonly string[]): Promise<void>;
-  /** Marks its items checked. Opening the same one again changes nothing. */
+  markChecked(itemIds: readonly string[], options?: { undoable: boolean }): Promise<void>;
+  /** An item's own reminder marks it checked, once. A shared one marks nothing. */
   openReminder(opened: OpenedReminder): Promise<void>;
-  clearReminded(): void;
   acknowledgeRefusal(): void;
 }
 
@@ -21,45 +21,48 @@ export function reminderCommands(
   store: JournalStore,
   { write }: Writer,
   reminders: ReminderSync,
-  notifier: Notifier,
 ): ReminderCommands {
   // The switch may go off again while the system is still asking for permission.
   let wantedOn = false;
   const acknowledgeRefusal = (): void => store.setState({ remindersRefused: false });
 
   async function changeSettings(patch: Partial<Settings>): Promise<void> {
-    await write(({ settings }) => [{ kind: 'putSettings', settings: { ...settings, ...patch } }]);
+    await write(({ settings }) =>
+      differs(settings, patch)
+        ? [{ kind: 'putSettings', settings: { ...settings, ...patch } }]
+        : [],
+    );
   }
 
   return {
     async setReminders(on) {
       wantedOn = on;
       if (!on) return changeSettings({ agingReminders: false });
-      const permission = await notifier.requestPermission().catch(() => 'unknown' as const);
+      const permission = await reminders.askPermission();
       if (!wantedOn) return;
-      if (permission !== 'granted') return reminders.refuse({ notificationPermission: permission });
+      if (permission !== 'granted') return reminders.refuse(permission);
       acknowledgeRefusal();
       return changeSettings({ agingReminders: true, notificationPermission: permission });
     },
 
     setReminderInterval: days => changeSettings({ reminderIntervalDays: days }),
 
-    async markChecked(itemIds) {
-      await write(({ items }, { now }) => {
-        const found = itemIds.flatMap(id => items.get(id) ?? []);
-        return markChecked(found, now);
-      });
+    async markChecked(itemIds, options) {
+      const message = `${countOf(itemIds.length, 'item')} marked checked`;
+      await write(
+        ({ items }, { now }) => markChecked(valuesAt(items, itemIds), now),
+        options?.undoable ? { undo: () => ({ message }) } : {},
+      );
     },
 
     async openReminder({ notificationId, itemId }) {
-      const announced = itemsAnnouncedBy(store.getState(), notificationId);
-      if (itemId === null && announced.length > 0) {
-        store.setState({ reminded: new Set(announced.map(item => item.id)) });
-      }
-      await write((state, { now }) => markChecked(itemsAnnouncedBy(state, notificationId), now));
+      if (itemId === null) return;
+      await write(({ items }, { now }) => {
+        const item = items.get(itemId);
+        return item && countsAsCheck(item, notificationId, now) ? markChecked([item], now) : [];
+      });
     },
 
-    clearReminded: () => store.setState({ reminded: null }),
     acknowledgeRefusal,
   };
 }

@@ -1,14 +1,17 @@
 import { differs } from '../../shared/collections';
-import type { Stamp } from '../../shared/domain/items/itemChanges';
 import { stagesToOffer } from '../../shared/domain/items/stages';
-import type { Change } from '../../shared/domain/records/changes';
-import type { Item, Stage } from '../../shared/domain/records/records';
+import type { Change, Stamp } from '../../shared/domain/records/changes';
+import type { Entry } from '../../shared/domain/records/entries';
+import type { Item, Stage } from '../../shared/domain/records/item';
 import { createQueue, type OnProgress } from '../../shared/tasks';
+import type { Flags } from '../flags';
 import { newId } from '../ids';
+import { isDamage, StorageError } from '../repository/repository';
 import { applyChanges } from './applyChanges';
 import type { LaunchSettings } from './launchSettings';
 import type { Loader } from './loader';
-import type { JournalState, JournalStore } from './state';
+import { reverseChanges } from './reverseChanges';
+import type { JournalState, JournalStore, UndoOffer } from './state';
 
 /** Gives a write's changes, from the state as it is when that write's turn comes. */
 export type Rule = (state: JournalState, stamp: Stamp) => readonly Change[];
@@ -18,38 +21,60 @@ export interface Written {
   after: JournalState;
 }
 
-type Write = (rule: Rule, onProgress?: OnProgress) => Promise<Written>;
+interface WriteOptions {
+  onProgress?: OnProgress;
+  /** Asks for Undo, and words its offer. */
+  undo?: (written: Written) => Omit<UndoOffer, 'reverse'>;
+  /** For a write that the collector did not cause. It leaves an offer of Undo standing. */
+  background?: boolean;
+}
+
+type Write = (rule: Rule, options?: WriteOptions) => Promise<Written>;
 
 export interface Writer {
   /** Commits, and only then publishes. If the commit throws, the state is as it was. */
   write: Write;
-  /** For a rule that reads or changes readings or tastings: waits until they are loaded. */
+  /** For a rule that reads or changes entries or reminder rows: waits until they are loaded. */
   writeHistory: Write;
+  remember(flags: Partial<Flags>): Promise<void>;
 }
 
 export function createWriter(
   store: JournalStore,
   loader: Loader,
-  { repository, clock }: LaunchSettings,
+  { repository, flagStorage, clock }: LaunchSettings,
 ): Writer {
   const queue = createQueue();
 
-  const commit: Write = async (rule, onProgress) => {
-    const before = store.getState();
-    if (before.status !== 'ready') throw new Error('The journal is not open');
-    const now = clock();
-    const changes = rule(before, { now, entryOrder: before.lastEntry + 1, readingId: newId() });
-    if (changes.length > 0) {
-      await repository.commit(changes, onProgress);
-      store.setState(state => applyChanges(state, changes));
-    }
-    return { before, after: store.getState() };
+  const commit: Write = async (rule, { onProgress, undo, background } = {}) => {
+    // Without the last offer, which would keep every earlier state in memory.
+    const before = { ...store.getState(), undoOffer: null };
+    if (before.status !== 'ready') throw new StorageError('unavailable', 'The journal is not open');
+    let entryOrder = before.lastEntry;
+    const newEntry = (): Entry => ({ id: newId(), entryOrder: ++entryOrder });
+    const changes = rule(before, { now: clock(), newEntry });
+    if (changes.length === 0) return { before, after: before };
+
+    await repository.commit(changes, onProgress).catch((error: unknown) => {
+      if (isDamage(error)) store.setState({ damageFound: error });
+      throw error;
+    });
+    const after = applyChanges(store.getState(), changes);
+    const reverse = (): Change[] => reverseChanges(before, changes);
+    const undoOffer = undo ? { ...undo({ before, after }), reverse } : null;
+    store.setState(background ? after : { ...after, undoOffer });
+    return { before, after };
   };
 
   return {
-    write: (rule, onProgress) => queue(() => commit(rule, onProgress)),
-    writeHistory: (rule, onProgress) =>
-      queue(() => loader.history().then(() => commit(rule, onProgress))),
+    write: (rule, options) => queue(() => commit(rule, options)),
+    writeHistory: (rule, options) =>
+      queue(() => loader.history().then(() => commit(rule, options))),
+    remember(chosen) {
+      const flags = { ...store.getState().flags, ...chosen };
+      store.setState({ flags });
+      return flagStorage.write(flags);
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Instant } from '../../shared/domain/records/records';
+import type { Instant } from '../../shared/domain/days';
 
 export type Permission = 'granted' | 'denied';
 
@@ -28,6 +28,9 @@ export interface Notifier {
   currentPermission(): Promise<Permission>;
   /** What the device itself still has waiting. */
   pendingIds(): Promise<string[]>;
+  /** What has been delivered, and neither opened nor swiped away. */
+  showingIds(): Promise<string[]>;
+  takeDown(notificationId: string): Promise<void>;
   /** Tells of each opened reminder, the one that launched the app included. Returns a way to stop. */
   onOpen(listener: (opened: OpenedReminder) => void): () => void;
   /** Throws where an app has no way to open them. */

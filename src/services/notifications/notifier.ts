@@ -7,6 +7,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import { reported } from '../../shared/errors';
 import { PALETTES } from '../../shared/theme/colors';
 import type { Notifier, Permission } from './notifications';
 import { createOpenedQueue } from './openedQueue';
@@ -71,14 +72,22 @@ export function createNotifier(): Notifier {
     cancel: notificationId => notifee.cancelTriggerNotification(notificationId),
     cancelAll: () => notifee.cancelAllNotifications(),
     pendingIds: () => notifee.getTriggerNotificationIds(),
+    // Android also lists the summary that it puts over a group, which has no press action.
+    showingIds: async () =>
+      (await notifee.getDisplayedNotifications())
+        .filter(({ notification: { android } }) => !android || android.pressAction)
+        .flatMap(shown => shown.id ?? []),
+    takeDown: notificationId => notifee.cancelDisplayedNotification(notificationId),
 
     onOpen(listener) {
       // iOS reports a cold start as a press. Android may report it in both ways.
       if (Platform.OS === 'android') {
-        notifee.getInitialNotification().then(
-          initial => report(initial?.notification),
-          () => undefined,
-        );
+        notifee
+          .getInitialNotification()
+          .then(
+            initial => report(initial?.notification),
+            reported('looking for the reminder that opened the app'),
+          );
       }
       return openedQueue.listen(listener);
     },

@@ -12,7 +12,12 @@ function permission(): Permission {
 export function createNotifier(): Notifier {
   const openedQueue = createOpenedQueue();
   const timers = new Map<string, number>();
-  const showing: Notification[] = [];
+  const showing = new Map<string, Notification>();
+
+  function takeDown(notificationId: string): void {
+    showing.get(notificationId)?.close();
+    showing.delete(notificationId);
+  }
 
   function cancel(notificationId: string): void {
     window.clearTimeout(timers.get(notificationId));
@@ -34,13 +39,14 @@ export function createNotifier(): Notifier {
           return;
         }
         timers.delete(notificationId);
+        if (permission() === 'denied') return;
         const notification = new Notification(title, { body, tag: notificationId });
         notification.onclick = () => {
           window.focus();
-          notification.close();
+          takeDown(notificationId);
           openedQueue.report({ notificationId, itemId });
         };
-        showing.push(notification);
+        showing.set(notificationId, notification);
       }
       cancel(notificationId);
       showWhenDue();
@@ -50,9 +56,11 @@ export function createNotifier(): Notifier {
     cancel: async notificationId => cancel(notificationId),
     async cancelAll() {
       [...timers.keys()].forEach(cancel);
-      showing.splice(0).forEach(notification => notification.close());
+      [...showing.keys()].forEach(takeDown);
     },
     pendingIds: async () => [...timers.keys()],
+    showingIds: async () => [...showing.keys()],
+    takeDown: async notificationId => takeDown(notificationId),
     onOpen: openedQueue.listen,
     openSettings: () => Promise.reject(new Error("A page cannot open the browser's settings")),
   };

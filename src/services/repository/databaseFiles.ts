@@ -1,34 +1,16 @@
 import { asStorageError } from './damage';
-import { formatOf } from './migrations';
+import { fileName, fileNumber } from './fileNames';
+import { isDamage } from './repository';
+import { formatOf, tablesIn } from './schema';
 import type { Connection, Driver } from './sql';
 
 // A damaged file is never moved or rewritten. Recovery fills the file with the next number in one
 // transaction, and the journal is always the highest-numbered file in which something committed.
 
-function fileName(number: number): string {
-  return `slowleaf-${number}.db`;
-}
-
 /** Highest first. A fresh install has only the first, which opening will create. */
 async function fileNumbers(driver: Driver): Promise<number[]> {
-  const numbers = (await driver.list())
-    .flatMap(file => /^slowleaf-(\d+)\.db$/.exec(file)?.[1] ?? [])
-    .map(Number);
+  const numbers = (await driver.list()).flatMap(file => fileNumber(file) ?? []);
   return numbers.length > 0 ? numbers.sort((a, b) => b - a) : [1];
-}
-
-export async function connect(driver: Driver, number: number): Promise<Connection> {
-  const db = await driver.open(fileName(number));
-  try {
-    // These hold for one connection, write nothing, and cannot be set inside a transaction.
-    for (const setting of ['foreign_keys = ON', 'secure_delete = ON', 'synchronous = FULL']) {
-      await db.run({ sql: `PRAGMA ${setting}` });
-    }
-    return db;
-  } catch (error) {
-    await db.close();
-    throw error;
-  }
 }
 
 /** Whether the file is what an interrupted recovery left. A damaged one is not. */
@@ -36,10 +18,9 @@ async function isBlank(driver: Driver, number: number): Promise<boolean> {
   let db: Connection | undefined;
   try {
     db = await driver.open(fileName(number));
-    const tables = await db.run({ sql: "SELECT name FROM sqlite_master WHERE name = 'item'" });
-    return tables.length === 0 && (await formatOf(db)) === 0;
+    return (await tablesIn(db)).size === 0 && (await formatOf(db)) === 0;
   } catch (error) {
-    if (asStorageError(error).fault === 'damaged') return false;
+    if (isDamage(asStorageError(error))) return false;
     // A guess could make a blank file the journal, and show it as an empty humidor.
     throw error;
   } finally {

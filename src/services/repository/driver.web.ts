@@ -1,3 +1,4 @@
+import { askForLastingStorage } from '../lastingStorage';
 import { StorageError } from './repository';
 import type { Driver } from './sql';
 import type { WorkerAnswer, WorkerCalls, WorkerRequest } from './sqlite.worker';
@@ -43,8 +44,7 @@ export function createDriver(): Driver {
     if (!claimed) {
       await claim();
       claimed = true;
-      // Asks the browser not to clear the journal when the disk runs low. It is free to decline.
-      navigator.storage.persist().catch(() => undefined);
+      askForLastingStorage();
     }
     const request: WorkerRequest = { id: ++lastId, call, args };
     const answer = await new Promise<WorkerAnswer>(resolve => {

@@ -1,12 +1,9 @@
-import { refuseIfDamaged } from './damage';
-import { StorageError } from './repository';
-import { runAtomically, type Connection, type Statement } from './sql';
-
 type Migrations = readonly (readonly string[])[];
 
 /**
  * Entry n takes a database from format n to n + 1. A released entry never changes.
- * The SQL must run on SQLite 3.9, which Android 7 has.
+ * The SQL must run on SQLite 3.9, which Android 7 has. A table may be created, dropped or given a
+ * column; schema.ts follows those three.
  */
 export const MIGRATIONS: Migrations = [
   [
@@ -89,25 +86,59 @@ export const MIGRATIONS: Migrations = [
     )`,
     "INSERT INTO settings VALUES (1, 0, 60, 'unknown')",
   ],
+  [
+    'ALTER TABLE item ADD COLUMN vitola TEXT',
+    'ALTER TABLE item ADD COLUMN priceEach TEXT',
+    'ALTER TABLE item ADD COLUMN location TEXT',
+    'ALTER TABLE item ADD COLUMN notes TEXT',
+    'ALTER TABLE tasting ADD COLUMN tookOne INTEGER NOT NULL DEFAULT 0',
+    `CREATE TABLE humidity_round (
+      entryOrder INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      location TEXT,
+      pct REAL NOT NULL,
+      recordedAt INTEGER NOT NULL
+    )`,
+    // The round is no foreign key: without an index, each round deleted would scan this table.
+    `CREATE TABLE round_item (
+      itemId TEXT NOT NULL REFERENCES item (id),
+      round INTEGER NOT NULL,
+      PRIMARY KEY (itemId, round)
+    ) WITHOUT ROWID`,
+    `CREATE TABLE item_draft (
+      id TEXT NOT NULL,
+      input TEXT NOT NULL,
+      likeId TEXT,
+      ownOrigin TEXT NOT NULL,
+      updatedAt INTEGER NOT NULL
+    )`,
+    `CREATE TABLE tasting_draft (
+      id TEXT NOT NULL PRIMARY KEY,
+      itemId TEXT REFERENCES item (id),
+      tastingId TEXT REFERENCES tasting (id),
+      tastedOn TEXT NOT NULL,
+      strength TEXT,
+      flavorTags TEXT NOT NULL,
+      rating INTEGER,
+      notes TEXT NOT NULL,
+      takeOne INTEGER,
+      updatedAt INTEGER NOT NULL,
+      name TEXT NOT NULL
+    )`,
+    "INSERT INTO tasting_draft SELECT *, '' FROM draft",
+    'DROP TABLE draft',
+    `CREATE TABLE reminder (
+      itemId TEXT NOT NULL PRIMARY KEY REFERENCES item (id),
+      notificationId TEXT,
+      fireAt INTEGER,
+      wording TEXT,
+      overdue INTEGER NOT NULL,
+      announcedBy TEXT,
+      announcedAt INTEGER
+    )`,
+    // Every row comes over as pending. The first sync records the past ones as announced.
+    `INSERT INTO reminder (itemId, notificationId, fireAt, wording, overdue)
+      SELECT itemId, notificationId, fireAt, wording, overdue FROM scheduled_reminder`,
+    'DROP TABLE scheduled_reminder',
+  ],
 ];
-
-/** 0 for a file in which nothing was ever committed. */
-export async function formatOf(db: Connection): Promise<number> {
-  const [row] = await db.run({ sql: 'PRAGMA user_version' });
-  return Number(row.user_version);
-}
-
-/** Each migration's statements, ending with the one that records its version. */
-export function migrationSteps(migrations: Migrations = MIGRATIONS): Statement[][] {
-  return migrations.map((statements, index) =>
-    [...statements, `PRAGMA user_version = ${index + 1}`].map(sql => ({ sql })),
-  );
-}
-
-export async function migrate(db: Connection, migrations: Migrations = MIGRATIONS): Promise<void> {
-  const format = await formatOf(db);
-  if (format < 0) throw new StorageError('damaged', `Database format ${format}`);
-  if (format > migrations.length) throw new StorageError('newer', `Database format ${format}`);
-  if (format < migrations.length) await refuseIfDamaged(db);
-  for (const step of migrationSteps(migrations).slice(format)) await runAtomically(db, step);
-}

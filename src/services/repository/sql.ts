@@ -1,3 +1,6 @@
+import { reported } from '../../shared/errors';
+import type { OnProgress } from '../../shared/tasks';
+
 export type SqlValue = string | number | null;
 export type Row = Record<string, SqlValue>;
 
@@ -10,6 +13,8 @@ export interface Connection {
   run(statement: Statement): Promise<Row[]>;
   close(): Promise<void>;
 }
+
+export type Reader = Pick<Connection, 'run'>;
 
 /** All that differs between the phone's SQLite and the browser's. */
 export interface Driver {
@@ -32,7 +37,7 @@ export async function inTransaction<T>(db: Connection, work: () => Promise<T>): 
     return result;
   } catch (error) {
     // After a full disk SQLite has rolled back by itself, and this one fails.
-    await db.run({ sql: 'ROLLBACK' }).catch(() => undefined);
+    await db.run({ sql: 'ROLLBACK' }).catch(reported('rolling back'));
     throw error;
   }
 }
@@ -40,7 +45,7 @@ export async function inTransaction<T>(db: Connection, work: () => Promise<T>): 
 export function runAtomically(
   db: Connection,
   statements: readonly Statement[],
-  onProgress?: (fraction: number) => void,
+  onProgress?: OnProgress,
 ): Promise<void> {
   return inTransaction(db, async () => {
     for (const [index, statement] of statements.entries()) {
@@ -49,3 +54,11 @@ export function runAtomically(
     }
   });
 }
+
+/** These hold for one connection, write nothing, and cannot be set inside a transaction. */
+export async function setPragmas(db: Reader, ...settings: string[]): Promise<void> {
+  for (const setting of settings) await db.run({ sql: `PRAGMA ${setting}` });
+}
+
+/** Deleted text is overwritten, and a commit waits for the disk. */
+export const SAFE_WRITING = ['secure_delete = ON', 'synchronous = FULL'];

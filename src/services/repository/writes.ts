@@ -1,140 +1,119 @@
-import { chunks } from '../../shared/collections';
+import { idOf } from '../../shared/collections';
 import type { Change } from '../../shared/domain/records/changes';
+import type { Entry } from '../../shared/domain/records/entries';
 import type { FlavorTag } from '../../shared/domain/records/flavors';
+import type { Settings } from '../../shared/domain/records/settings';
 import type { Statement } from './sql';
+import { deleteAll, deleteWhere, forAllOf, insert, insertPairs, put, update } from './statements';
 import {
   DRAFT,
   ITEM,
+  ITEM_DRAFT,
   READING,
   REMINDER,
+  ROUND,
+  ROUND_ITEM,
   SETTINGS,
   TASTING,
-  toSqlValue,
-  type Table,
+  type JoinTable,
   type TaggedTable,
 } from './tables';
 
-/** The most that Android's older SQLite takes in one statement. */
-const MOST_VARIABLES = 999;
-
 interface Tagged {
   id: string;
-  flavorTags: readonly FlavorTag[];
+  flavorTags?: readonly FlavorTag[];
 }
 
-const repeated = (text: string, count: number): string => Array(count).fill(text).join(', ');
-
-function insert<T>(
-  { name, columns }: Table<T>,
-  records: readonly T[],
-  verb = 'INSERT',
-): Statement[] {
-  const row = `(${repeated('?', columns.length)})`;
-  return chunks(records, Math.floor(MOST_VARIABLES / columns.length)).map(some => ({
-    sql: `${verb} INTO ${name} (${columns.join(', ')}) VALUES ${repeated(row, some.length)}`,
-    params: some.flatMap(record => columns.map(column => toSqlValue(record[column]))),
-  }));
-}
-
-/** Only for tables that nothing refers to: a replace deletes the old row first. */
-function put<T>(table: Table<T>, records: readonly T[]): Statement[] {
-  return insert(table, records, 'INSERT OR REPLACE');
-}
-
-function whereIn(
-  { sql, params = [] }: Statement,
-  column: string,
-  ids: readonly string[],
-): Statement[] {
-  return chunks(ids, MOST_VARIABLES - params.length).map(some => ({
-    sql: `${sql} WHERE ${column} IN (${repeated('?', some.length)})`,
-    params: [...params, ...some],
-  }));
-}
-
-function deleteAll(table: { name: string }): Statement {
-  return { sql: `DELETE FROM ${table.name}` };
-}
-
-function remove(table: { name: string }, column: string, ids: readonly string[]): Statement[] {
-  return whereIn(deleteAll(table), column, ids);
-}
-
-function updateAll<T>(table: Table<T>, patch: Partial<T>): Statement {
-  const columns = table.columns.filter(column => column !== 'id' && column in patch);
-  return {
-    sql: `UPDATE ${table.name} SET ${columns.map(column => `${column} = ?`).join(', ')}`,
-    params: columns.map(column => toSqlValue(patch[column])),
-  };
-}
-
-function insertTags<T>({ tags }: TaggedTable<T>, records: readonly Tagged[]): Statement[] {
-  return insert<Record<string, string>>(
-    { name: tags.name, columns: [tags.owner, 'tag'] },
-    records.flatMap(({ id, flavorTags }) => flavorTags.map(tag => ({ [tags.owner]: id, tag }))),
-  );
-}
-
-function insertTagged<T extends Tagged>(table: TaggedTable<T>, records: readonly T[]): Statement[] {
-  return [...insert(table, records), ...insertTags(table, records)];
+function insertTags(tags: JoinTable, records: readonly Tagged[]): Statement[] {
+  const pairs = records.flatMap(({ id, flavorTags = [] }) => flavorTags.map(tag => [id, tag]));
+  return insertPairs(tags, pairs);
 }
 
 function updateTagged<T extends Tagged>(
   table: TaggedTable<T>,
-  ids: readonly string[],
-  patch: Partial<T>,
+  patches: readonly (Partial<T> & Tagged)[],
 ): Statement[] {
-  const update = updateAll(table, patch);
-  // Tags are not a column, so a patch of tags alone has nothing to set.
-  const updates = update.params?.length ? whereIn(update, 'id', ids) : [];
-  const { flavorTags } = patch;
-  if (!flavorTags) return updates;
-  const tagged = ids.map(id => ({ id, flavorTags }));
-  return [...updates, ...remove(table.tags, table.tags.owner, ids), ...insertTags(table, tagged)];
+  const retagged = patches.filter(patch => patch.flavorTags);
+  return [
+    ...update(table, patches),
+    ...deleteWhere(table.tags, table.tags.owner, retagged.map(idOf)),
+    ...insertTags(table.tags, retagged),
+  ];
 }
 
-/** The tables that name an item, in an order in which their rows can go. */
+const orderOf = (entry: Entry): number => entry.entryOrder;
+
+/** The tables whose rows go with their item, in an order in which they can. */
 const ITEM_CHILDREN = [DRAFT, TASTING, READING, REMINDER, ITEM.tags];
 
 export function statementsFor(change: Change): Statement[] {
   switch (change.kind) {
     case 'addItems':
-      return insertTagged(ITEM, change.items);
+      return [...insert(ITEM, change.items), ...insertTags(ITEM.tags, change.items)];
     case 'updateItems':
-      return updateTagged(ITEM, change.ids, change.patch);
-    case 'deleteItem':
+      return updateTagged(ITEM, change.patches);
+    case 'deleteItems':
       return [
-        {
-          sql: 'DELETE FROM tasting_tag WHERE tastingId IN (SELECT id FROM tasting WHERE itemId = ?)',
-          params: [change.id],
-        },
-        ...ITEM_CHILDREN.flatMap(table => remove(table, 'itemId', [change.id])),
-        ...remove(ITEM, 'id', [change.id]),
+        ...forAllOf(
+          change.ids,
+          list =>
+            `DELETE FROM tasting_tag WHERE tastingId IN (SELECT id FROM tasting WHERE itemId IN ${list})`,
+        ),
+        ...ITEM_CHILDREN.flatMap(table => deleteWhere(table, 'itemId', change.ids)),
+        ...deleteWhere(ITEM, 'id', change.ids),
       ];
     case 'addReadings':
       return insert(READING, change.readings);
-    case 'deleteReading':
-      return remove(READING, 'id', [change.id]);
-    case 'addTastings':
-      return insertTagged(TASTING, change.tastings);
-    case 'updateTasting':
-      return updateTagged(TASTING, [change.tasting.id], change.tasting);
-    case 'deleteTasting':
+    case 'deleteReadings':
+      return deleteWhere(READING, 'id', change.readings.map(idOf));
+    case 'addRounds': {
+      const pairs = change.rounds.flatMap(round => round.itemIds.map(id => [id, orderOf(round)]));
+      return [...insert(ROUND, change.rounds), ...insertPairs(ROUND_ITEM, pairs)];
+    }
+    case 'deleteRounds':
       return [
-        ...[DRAFT, TASTING.tags].flatMap(table => remove(table, 'tastingId', [change.id])),
-        ...remove(TASTING, 'id', [change.id]),
+        ...deleteWhere(ROUND_ITEM, 'round', change.rounds.map(orderOf)),
+        ...deleteWhere(ROUND, 'id', change.rounds.map(idOf)),
       ];
-    case 'putDraft':
-      return put(DRAFT, [change.draft]);
-    case 'deleteDraft':
-      return remove(DRAFT, 'id', [change.id]);
+    case 'joinRounds':
+      return insertPairs(
+        ROUND_ITEM,
+        change.rounds.map(round => [change.itemId, orderOf(round)]),
+      );
+    case 'leaveRounds':
+      return forAllOf(
+        change.rounds.map(orderOf),
+        list => `DELETE FROM round_item WHERE itemId = ? AND round IN ${list}`,
+        [change.itemId],
+      );
+    case 'addTastings':
+      return [...insert(TASTING, change.tastings), ...insertTags(TASTING.tags, change.tastings)];
+    case 'updateTasting':
+      return updateTagged(TASTING, [change.tasting]);
+    case 'deleteTastings': {
+      const ids = change.tastings.map(idOf);
+      return [
+        ...[DRAFT, TASTING.tags].flatMap(table => deleteWhere(table, 'tastingId', ids)),
+        ...deleteWhere(TASTING, 'id', ids),
+      ];
+    }
+    case 'putDrafts':
+      return put(DRAFT, change.drafts);
+    case 'deleteDrafts':
+      return deleteWhere(DRAFT, 'id', change.ids);
+    case 'setItemDraft':
+      return [
+        deleteAll(ITEM_DRAFT),
+        ...insert(ITEM_DRAFT, change.itemDraft ? [change.itemDraft] : []),
+      ];
     case 'putReminders':
       return put(REMINDER, change.reminders);
     case 'deleteReminders':
-      return remove(REMINDER, 'itemId', change.itemIds);
+      return deleteWhere(REMINDER, 'itemId', change.itemIds);
     case 'putSettings':
-      return [updateAll(SETTINGS, change.settings)];
+      // The one row has the id 1.
+      return update<Settings & { id: string }>(SETTINGS, [{ ...change.settings, id: '1' }]);
     case 'deleteRecords':
-      return [TASTING.tags, ...ITEM_CHILDREN, ITEM].map(deleteAll);
+      return [TASTING.tags, ...ITEM_CHILDREN, ROUND_ITEM, ROUND, ITEM_DRAFT, ITEM].map(deleteAll);
   }
 }

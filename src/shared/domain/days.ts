@@ -1,6 +1,10 @@
 import moment from 'moment';
-import type { Day, Instant } from './records/records';
 import { countOf } from './text/format';
+
+/** A local calendar day, `YYYY-MM-DD`. It reads the same in every time zone. */
+export type Day = string;
+/** Milliseconds since 1970, UTC. */
+export type Instant = number;
 
 export const MINUTE = moment.duration(1, 'minute').asMilliseconds();
 export const ONE_DAY = moment.duration(1, 'day').asMilliseconds();
@@ -18,6 +22,14 @@ export function dayOf(instant: Instant): Day {
   const date = new Date(instant);
   const two = (part: number): string => String(part).padStart(2, '0');
   return `${date.getFullYear()}-${two(date.getMonth() + 1)}-${two(date.getDate())}`;
+}
+
+/** Whether the text is a day that the calendar has. Runs for every stored date, so without moment. */
+export function isDay(text: string): boolean {
+  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  const date = Number(text.slice(8));
+  const monthIndex = Number(text.slice(5, 7)) - 1;
+  return date <= 28 || new Date(Date.UTC(yearOf(text), monthIndex, date)).getUTCDate() === date;
 }
 
 /** A day for a date picker. Noon, since some zones skip midnight when their clocks change. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
-import { makeStyles, RADIUS, useTheme } from '../theme/theme';
+import { EDGE, makeStyles, RADIUS, useTheme } from '../theme/theme';
 import type { IconName } from './Icon';
 import { usePress } from './taps/usePress';
 
@@ -12,9 +12,11 @@ interface Props {
   onPress: () => void;
   kind?: ButtonKind;
   icon?: IconName;
+  /** Takes the rest of its row. */
+  grow?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'main', icon }: Props): ReactElement {
+export function Button({ label, onPress, kind = 'main', icon, grow }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -26,7 +28,7 @@ export function Button({ label, onPress, kind = 'main', icon }: Props): ReactEle
       buttonColor={kind === 'danger' ? colors.error : undefined}
       // The label has one line, and past this it would be cut.
       maxFontSizeMultiplier={2}
-      style={styles.button}
+      style={[styles.button, grow && styles.grow]}
       contentStyle={styles.content}
       labelStyle={[styles.label, !icon && styles.alone]}
     >
@@ -37,7 +39,8 @@ export function Button({ label, onPress, kind = 'main', icon }: Props): ReactEle
 
 const useStyles = makeStyles(({ type, crowded }) => ({
   button: { borderRadius: RADIUS.pill },
+  grow: { flexGrow: 1 },
   content: { minHeight: 48 },
   label: type.strong,
-  alone: { marginHorizontal: crowded ? 12 : 24 },
+  alone: { marginHorizontal: crowded ? 8 : EDGE },
 }));

@@ -13,9 +13,10 @@ export interface Notice {
 interface Props extends Notice {
   /** What to do next. */
   children?: ReactNode;
+  below?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: Props): ReactElement {
+export function EmptyState({ icon, title, message, children, below }: Props): ReactElement {
   const styles = useStyles();
   const { colors, crowded } = useTheme();
   return (
@@ -32,6 +33,7 @@ export function EmptyState({ icon, title, message, children }: Props): ReactElem
         {message}
       </Text>
       <View style={styles.actions}>{children}</View>
+      {below}
     </ScrollView>
   );
 }

@@ -10,10 +10,11 @@ interface Props {
   footer?: ReactNode;
   /** The tab bar already keeps clear of the home bar. */
   aboveTabs?: boolean;
+  isForm?: boolean;
 }
 
 /** Keeps a screen clear of the status bar, the home bar and the keyboard. */
-export function Screen({ children, footer, aboveTabs }: Props): ReactElement {
+export function Screen({ children, footer, aboveTabs, isForm }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const homeBar = aboveTabs ? 0 : bottom;
@@ -25,7 +26,7 @@ export function Screen({ children, footer, aboveTabs }: Props): ReactElement {
       style={[styles.screen, { paddingTop: top }]}
     >
       <View style={styles.body}>{children}</View>
-      <ScreenToast />
+      <ScreenToast inForm={isForm} />
       <View style={[!!footer && styles.dock, { paddingBottom: homeBar }]}>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

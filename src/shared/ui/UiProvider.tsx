@@ -20,7 +20,7 @@ const PAPER_SETTINGS = {
 /** Screen readers are kept out of it while a sheet lies on top. */
 function Column({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const covered = useFeedbackState(state => state.openSheets > 0);
+  const covered = useFeedbackState(state => state.openSheets.length > 0);
   return (
     <View style={styles.window}>
       <View role="main" aria-hidden={covered} collapsable={false} style={styles.column}>

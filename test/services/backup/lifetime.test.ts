@@ -1,21 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
+import { backupOf } from '../../../dev/sample/backup';
 import { sampleJournal } from '../../../dev/sample/collection';
-import { tooLargeToRestore } from '../../../src/services/backup/backupFiles';
-import { writeBackup } from '../../../src/services/backup/format';
+import { tooLargeToRestore } from '../../../src/services/backup/parseJson';
 import { readBackup } from '../../../src/services/backup/readBackup';
+import { writeBackup } from '../../../src/services/backup/writeBackup';
 import { CELLAR, NOW } from '../../support/cellar';
-import { launchOnPhone, transactionOf } from '../../support/launch';
+import { launchOnPhone, storedIn, transactionOf } from '../../support/launch';
 
 async function restoreSample(size) {
   const records = sampleJournal(size, 1, NOW);
-  const text = writeBackup(records, NOW);
+  const text = writeBackup(backupOf(records, NOW));
   const { phone, journal, repository } = await launchOnPhone(CELLAR);
   const progress = { checking: [], storing: [] };
-  const checked = await readBackup(text, fraction => progress.checking.push(fraction));
+  const checked = await readBackup(Buffer.from(text), fraction => progress.checking.push(fraction));
   const { length: statements } = await transactionOf(phone, () =>
     journal.restore(checked, fraction => progress.storing.push(fraction)),
   );
-  return { records, text, progress, statements, stored: await repository.readRecords() };
+  return { records, text, progress, statements, stored: await storedIn(repository) };
 }
 
 describe('5,000 items with 50,000 tastings', () => {
@@ -36,7 +37,7 @@ describe('5,000 items with 50,000 tastings', () => {
     // Names one record that differs: Jest would take minutes to print the difference of all.
     for (const [list, expected] of Object.entries(records)) {
       expect(
-        expected.find((record, n) => !isDeepStrictEqual(record, stored[list][n])),
+        expected?.find((record, n) => !isDeepStrictEqual(record, stored[list][n])),
       ).toBeUndefined();
     }
   });

@@ -1,14 +1,16 @@
 /** @jest-environment ./test/setup/zoneEnvironment.js */
 import fc from 'fast-check';
+import { backupOf } from '../../../dev/sample/backup';
 import { sampleJournal } from '../../../dev/sample/collection';
-import { writeBackup } from '../../../src/services/backup/format';
 import { readBackup } from '../../../src/services/backup/readBackup';
+import { writeBackup } from '../../../src/services/backup/writeBackup';
 import { replaceRecords } from '../../../src/shared/domain/records/changes';
+import { NO_RECORDS } from '../../../src/shared/domain/records/records';
 import { cleanText } from '../../../src/shared/domain/text/clean';
 import { JOURNAL } from '../../fixtures/records';
 import { setTimeZone } from '../../setup/timeZone';
 import { aForm, NOW } from '../../support/cellar';
-import { launchOnPhone, relaunch } from '../../support/launch';
+import { launchOnPhone, relaunch, storedIn } from '../../support/launch';
 import { anItem, aTasting, itemFields, tastingFields } from '../../support/records';
 import { inEachZone, local } from '../../support/zones';
 
@@ -17,14 +19,14 @@ const inOrder = ({ items, readings, tastings }) =>
   [...items.values()].map(item => [item, readings.get(item.id), tastings.get(item.id)]);
 
 async function expectRoundTrip({ phone, journal, files, state, repository }, travel = () => {}) {
-  const [shown, stored] = [inOrder(state()), await repository.readRecords()];
+  const [shown, stored] = [inOrder(state()), await storedIn(repository)];
   await journal.saveBackup();
   await journal.deleteAllData();
   expect(state().items.size).toBe(0);
 
   travel();
-  await journal.restore(await readBackup(files.saved.at(-1).text));
-  expect(await repository.readRecords()).toEqual(stored);
+  await journal.restore(await readBackup(Buffer.from(files.saved.at(-1).text)));
+  expect(await storedIn(repository)).toEqual(stored);
   expect(inOrder(state())).toEqual(shown);
   expect(inOrder((await relaunch(phone)).state())).toEqual(shown);
 }
@@ -53,7 +55,7 @@ describe('a backup saved', () => {
 });
 
 test.each([
-  ['an empty humidor', { items: [], readings: [], tastings: [] }],
+  ['an empty humidor', {}],
   ['a large collection', sampleJournal('large', 1, NOW)],
 ])('%s comes back the same', async (_, records) => {
   await expectRoundTrip(await launchOnPhone(replaceRecords(records)));
@@ -83,12 +85,12 @@ test('any text that can be saved comes back the same', async () => {
   await fc.assert(
     fc.asyncProperty(text, text, async (brand, notes) => {
       const records = {
+        ...NO_RECORDS,
         items: [anItem({ id: 'item', brand })],
-        readings: [],
         tastings: [aTasting({ notes })],
       };
-      const file = Buffer.from(writeBackup(records, NOW));
-      expect(await readBackup(file.toString())).toEqual(records);
+      const file = Buffer.from(writeBackup(backupOf(records, NOW)));
+      expect((await readBackup(file)).records).toEqual(records);
     }),
     { seed: 52, numRuns: 200 },
   );

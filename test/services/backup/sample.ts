@@ -1,4 +1,4 @@
-import { VERSION } from '../../../src/services/backup/format';
+import { VERSION } from '../../../src/services/backup/upgrades';
 import { readSample } from '../../fixtures/samples';
 
 /** A good backup. Its records are in fixtures/records.ts. */

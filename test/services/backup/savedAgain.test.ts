@@ -2,6 +2,8 @@ import { readBackup } from '../../../src/services/backup/readBackup';
 import { JOURNAL } from '../../fixtures/records';
 import { BACKUP, edited } from './sample';
 
+const recordsOf = async text => (await readBackup(Buffer.from(text))).records;
+
 const rewritten = (replacer, indent?) => JSON.stringify(JSON.parse(BACKUP), replacer, indent);
 
 const sortKeys = (_, value) =>
@@ -26,7 +28,6 @@ test.each(
     'its keys sorted': rewritten(sortKeys),
     'all of those at once': `\ufeff${rewritten(sortKeys, 2).replaceAll('\n', '\r\n')}\r\n`,
     'everything but ASCII escaped': BACKUP.replace(/[^\n -~]/g, escaped),
-    'its accents apart from their letters': BACKUP.normalize('NFD'),
     'whole numbers written as 5.0': BACKUP.replace(/(":\d+),/g, '$1.0,'),
     'times without zero milliseconds': BACKUP.replaceAll('.000Z', 'Z'),
     'times in another zone': BACKUP.replace(/[\d-]+T[\d:.]+Z/g, inIndia),
@@ -38,11 +39,21 @@ test.each(
   }),
 )('a backup saved again with %s reads the same', async (_, text) => {
   expect(text).not.toBe(BACKUP);
-  expect(await readBackup(text)).toEqual(JOURNAL);
+  expect(await recordsOf(text)).toEqual(JOURNAL);
+});
+
+test.each([
+  ['a replacement character, unescaped', 'Caf\ufffd'],
+  ['80 accents apart from their letters', 'o\u0301'.repeat(80)],
+  ['only a zero-width space, as 1.0.0 allowed', '\u200b'],
+  ['a tab, and spaces around it', ' Serie\tV '],
+])('a name with %s is restored as it is', async (_, name) => {
+  const { items } = await recordsOf(edited(file => (file.items[0].name = name)));
+  expect(items[0].name).toBe(name);
 });
 
 test("dates ahead of the device's clock are kept", async () => {
-  const { items, tastings } = await readBackup(
+  const { items, tastings } = await recordsOf(
     edited(file => {
       Object.assign(file.items[0], { productionYear: 2999, purchaseDate: '2999-01-01' });
       file.tastings[0].tastedOn = '2999-01-02';

@@ -1,7 +1,8 @@
 import { NativeModules, Platform } from 'react-native';
-import { BackupError } from '../../../src/services/backup/backupFiles';
-import { createBackupFiles } from '../../../src/services/backup/files';
+import { refuseIfTooLarge } from '../../../src/services/backup/parseJson';
 import { readBackup } from '../../../src/services/backup/readBackup';
+import { createFiles } from '../../../src/services/files/deviceFiles';
+import { Refusal } from '../../../src/shared/errors';
 import { collector, DOCUMENTS } from '../../native/documentPicker';
 import { bytesAt, CACHE_DIR, disk, filesIn } from '../../native/fileAccess';
 import { CELLAR, JOURNAL } from '../../support/cellar';
@@ -9,13 +10,16 @@ import { phoneWith, relaunch } from '../../support/launch';
 
 const NAME = 'slowleaf-backup-2025-02-01.json';
 const TEXT = 'Añejo 🔥';
-const files = createBackupFiles();
+const files = createFiles();
 
 function pickFile(bytes: Buffer, reports = {}) {
   disk.set(`${DOCUMENTS}/My backup.json`, bytes);
   collector.mockResolvedValueOnce({ name: 'My backup.json', reports });
-  return files.pick();
+  return pickText();
 }
+
+const pickText = () =>
+  files.pick(refuseIfTooLarge).then(file => file && Buffer.from(file.bytes).toString());
 
 describe.each(['android', 'ios'])('on %s', platform => {
   beforeEach(() => {
@@ -28,7 +32,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   describe('saving', () => {
     test('writes UTF-8 under the given name, tells its size, and keeps no copy', async () => {
       collector.mockResolvedValue({});
-      expect(await files.save(NAME, TEXT)).toEqual({ bytes: 11 });
+      expect(await files.save(NAME, TEXT)).toEqual({ bytes: 11, confirmed: true });
       expect([...disk]).toEqual([[`${DOCUMENTS}/${NAME}`, Buffer.from(TEXT)]]);
     });
 
@@ -44,7 +48,10 @@ describe.each(['android', 'ios'])('on %s', platform => {
         second = await files.save(NAME, TEXT);
         return {};
       });
-      expect([await files.save(NAME, TEXT), second]).toEqual([{ bytes: 11 }, null]);
+      expect([await files.save(NAME, TEXT), second]).toEqual([
+        { bytes: 11, confirmed: true },
+        null,
+      ]);
       expect([...disk]).toEqual([[`${DOCUMENTS}/${NAME}`, Buffer.from(TEXT)]]);
     });
 
@@ -80,11 +87,11 @@ describe.each(['android', 'ios'])('on %s', platform => {
 
     test('is not an error when the collector backs out', async () => {
       collector.mockResolvedValue(null);
-      expect(await files.pick()).toBeNull();
+      expect(await pickText()).toBeNull();
     });
 
     test('gives one file for a double tap', async () => {
-      expect(await Promise.all([pickFile(Buffer.from(TEXT)), files.pick()])).toEqual([TEXT, null]);
+      expect(await Promise.all([pickFile(Buffer.from(TEXT)), pickText()])).toEqual([TEXT, null]);
     });
 
     test.each([
@@ -99,10 +106,10 @@ describe.each(['android', 'ios'])('on %s', platform => {
       ['not told', { size: null }, 1],
       ['understated', { size: 1 }, 1],
     ])('refuses a file over 100 MB unread, when its size is %s', async (_, reports, copies) => {
-      const read = jest.spyOn(NativeModules.FileAccess, 'readFile');
+      const read = jest.spyOn(NativeModules.FileAccess, 'readFileChunk');
       const copy = jest.spyOn(NativeModules.RNDocumentPicker, 'keepLocalCopy');
       const picking = pickFile(Buffer.alloc(100_000_001), reports).then(() => 'read');
-      await expect(picking).rejects.toThrow(BackupError);
+      await expect(picking).rejects.toThrow(Refusal);
       await expect(picking).rejects.toThrow('over 100 MB');
       expect(read).not.toHaveBeenCalled();
       expect(copy).toHaveBeenCalledTimes(copies);
@@ -118,7 +125,15 @@ describe.each(['android', 'ios'])('on %s', platform => {
     const { journal } = await relaunch(await phoneWith(CELLAR), { files });
     collector.mockResolvedValueOnce({}).mockResolvedValueOnce({ name: NAME });
     await journal.saveBackup();
-    expect(await readBackup(await journal.pickBackup())).toEqual(JOURNAL);
+    const { name, bytes } = await files.pick(refuseIfTooLarge);
+    expect([name, (await readBackup(bytes)).records]).toEqual([NAME, JOURNAL]);
+  });
+
+  test('a file of 100 MB goes out and comes back whole, within a small Java heap', async () => {
+    const text = `${TEXT.padEnd(96, '.')}\n`.repeat(1_000_000);
+    collector.mockResolvedValueOnce({}).mockResolvedValueOnce({ name: NAME });
+    expect(await files.save(NAME, text)).toMatchObject({ bytes: 100_000_000 });
+    expect((await pickText()) === text).toBe(true);
   });
 
   test('Delete all data removes the copies that an interrupted save or restore left', async () => {
@@ -126,7 +141,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     const cleanUp = jest.spyOn(NativeModules.FileAccess, 'unlink').mockResolvedValue(null);
     collector.mockResolvedValue({ name: NAME });
     await journal.saveBackup();
-    await journal.pickBackup();
+    await pickText();
     cleanUp.mockRestore();
     disk.set(`${CACHE_DIR}/fonts/index`, Buffer.alloc(1));
     expect(filesIn(CACHE_DIR)).toHaveLength(3);

@@ -1,17 +1,20 @@
+import { backupOf } from '../../../dev/sample/backup';
 import { sampleJournal } from '../../../dev/sample/collection';
-import { aForm, CELLAR, NOW, tastingInput } from '../../support/cellar';
+import { aForm, CELLAR_WITH_ROUNDS, NOW, tastingInput } from '../../support/cellar';
 import { launchOnPhone, relaunch, rowsOn, transactionOf } from '../../support/launch';
 import { itemFields, tastingFields } from '../../support/records';
 import { WRITING_COMMANDS } from './writingCommands';
 
-/** `syncReminders` writes too, but never fails, and has its own test below. */
+/** Of these, `syncReminders`, `undo`, `rescue` and `startOver` write too, and have their own tests. */
 const OTHER_MEMBERS = [
   'acknowledgeRefusal',
-  'clearReminded',
+  'files',
   'load',
   'onReminderOpened',
   'openNotificationSettings',
-  'pickBackup',
+  'rescue',
+  'startOver',
+  'undo',
   'remember',
   'saveBackup',
   'store',
@@ -30,7 +33,7 @@ const snapshotOf = ({ phone, state, notifier }) => ({
 /** A new reading's id is random. */
 const comparable = rows => JSON.stringify(rows).replace(/[\da-f-]{36}/g, 'random');
 
-test('every command of the humidor is either tested here or known not to write', async () => {
+test('every command of the journal is either tested here or known not to write', async () => {
   const { journal } = await launchOnPhone();
   expect([...Object.keys(WRITING_COMMANDS), ...OTHER_MEMBERS].sort()).toEqual(
     Object.keys(journal).sort(),
@@ -41,7 +44,7 @@ describe.each(Object.entries(WRITING_COMMANDS))('%s', (_, command) => {
   let statements, before, after;
 
   beforeAll(async () => {
-    const { phone, journal } = await launchOnPhone(CELLAR);
+    const { phone, journal } = await launchOnPhone(CELLAR_WITH_ROUNDS);
     before = comparable(rowsOn(phone));
     statements = await transactionOf(phone, () => command(journal));
     await journal.syncReminders();
@@ -51,7 +54,7 @@ describe.each(Object.entries(WRITING_COMMANDS))('%s', (_, command) => {
   test('changes nothing when any one statement fails, and then works', async () => {
     expect(after).not.toBe(before);
     for (let nth = 1; nth <= statements.length; nth++) {
-      const app = await launchOnPhone(CELLAR);
+      const app = await launchOnPhone(CELLAR_WITH_ROUNDS);
       const unchanged = snapshotOf(app);
       app.phone.failStatement(nth);
       await expect(command(app.journal)).rejects.toThrow('disk I/O error');
@@ -66,7 +69,7 @@ describe.each(Object.entries(WRITING_COMMANDS))('%s', (_, command) => {
 
   test('leaves nothing if the app is killed before COMMIT, and all of it just after', async () => {
     for (const [index, sql] of statements.entries()) {
-      const { phone, journal, notifier } = await launchOnPhone(CELLAR);
+      const { phone, journal, notifier } = await launchOnPhone(CELLAR_WITH_ROUNDS);
       const killed = phone.killAfterStatement(index + 1);
       command(journal);
       await killed;
@@ -89,10 +92,10 @@ describe('on a full disk', () => {
         journal.addTasting(aForm(`f${n}`), tastingFields({ notes }), true),
       editTasting: journal => journal.editTasting(aForm('edit', 'reserva', 't1'), { notes }),
       keepDraft: journal => journal.keepDraft(aForm('new'), tastingInput({ notes })),
-      restore: journal => journal.restore(sampleJournal('small', 1, NOW)),
+      restore: journal => journal.restore(backupOf(sampleJournal('small', 1, NOW))),
     }),
   )('%s changes nothing, and works once there is room', async (_, command) => {
-    const app = await launchOnPhone(CELLAR);
+    const app = await launchOnPhone(CELLAR_WITH_ROUNDS);
     const makeRoom = app.phone.fillDisk();
     let unchanged, failure;
     let n = 0;
@@ -115,7 +118,7 @@ describe('on a full disk', () => {
 });
 
 test('half a write whose rollback failed too is not committed by a later write', async () => {
-  const { phone, journal, records } = await launchOnPhone(CELLAR);
+  const { phone, journal, records } = await launchOnPhone(CELLAR_WITH_ROUNDS);
   phone.failStatement(5);
   phone.failStatement(6);
   await expect(journal.deleteItem('reserva')).rejects.toThrow();
@@ -127,13 +130,13 @@ test('half a write whose rollback failed too is not committed by a later write',
 });
 
 test('a reminder sync that cannot store its rows leaves them for the next', async () => {
-  const { phone, journal, state } = await launchOnPhone(CELLAR);
+  const { phone, journal, state } = await launchOnPhone(CELLAR_WITH_ROUNDS);
   await journal.setReminderInterval(90);
   phone.failStatement(3);
   await journal.syncReminders();
   expect(phone.statements.map(({ sql }) => sql)).toContain('ROLLBACK');
-  expect(state().reminders.get('corona').dueAt).toBe(Date.UTC(2025, 3, 15, 12));
-  expect(rowsOn(phone).scheduled_reminder).toContainEqual(
-    expect.objectContaining({ itemId: 'corona', dueAt: Date.UTC(2025, 3, 15, 12) }),
+  expect(state().reminders.get('corona').fireAt).toBe(Date.UTC(2025, 3, 15, 12));
+  expect(rowsOn(phone).reminder).toContainEqual(
+    expect.objectContaining({ itemId: 'corona', fireAt: Date.UTC(2025, 3, 15, 12) }),
   );
 });

@@ -4,7 +4,14 @@ import { tastingFields } from '../../support/records';
 
 /** Long enough to spill into pages of its own, which a delete only marks as free. */
 const LONG_NOTE = 'Secret 🔥🔥🔥🔥🔥🔥🔥🔥🔥🔥🔥🔥🔥'.repeat(100);
-const PRIVATE = ['Reserva Añeja', 'Peñón', 'Crème brûlée', 'Half a thought', 'Secret'];
+const PRIVATE = [
+  'Reserva Añeja',
+  'Peñón',
+  'Crème brûlée',
+  'Half a thought',
+  'Secret',
+  'Box code RAT',
+];
 
 const readableOn = phone =>
   PRIVATE.filter(text => phone.files().some(file => phone.readFile(file).includes(text)));
@@ -23,7 +30,7 @@ test('Delete all data leaves the records, settings and flags of a fresh install'
   const { phone, journal, state } = await launchOnPhone(CELLAR);
   journal.remember({ sort: 'purchaseDate', takeOne: true });
   await journal.deleteAllData();
-  expect(state()).toEqual(fresh.state());
+  expect(state()).toEqual({ ...fresh.state(), generation: 1 });
   expect(rowsOn(phone)).toEqual(freshRows);
   expect((await relaunch(phone)).state()).toEqual(fresh.state());
 });

@@ -1,4 +1,4 @@
-import { CELLAR, JOURNAL, NOW } from '../../support/cellar';
+import { CELLAR, JOURNAL, NOW, UNSAVED_ITEM } from '../../support/cellar';
 import { launchOnPhone, relaunch, rowsOn } from '../../support/launch';
 import { itemFields } from '../../support/records';
 
@@ -139,8 +139,24 @@ test('a different item under an id that is taken is refused', async () => {
 });
 
 test("deleting an item takes all of its rows, and none of another's", async () => {
+  await journal.discardDraft('toro');
   const allRows = () => Object.values(rowsOn(phone)).flat();
   const others = allRows().filter(row => !/"(reserva|t1)"/.test(JSON.stringify(row)));
   await journal.deleteItem('reserva');
   expect(allRows()).toEqual(others);
+});
+
+test('saving a new item removes its draft, and a late draft does not come back', async () => {
+  await Promise.all([journal.addItem('toro', itemFields()), journal.keepItemDraft(UNSAVED_ITEM)]);
+  await restart();
+  expect(app.state().itemDraft).toBeNull();
+});
+
+test('a location takes the spelling entered first, and its only item can respell it', async () => {
+  await journal.editItem('reserva', { location: 'Cabinét' });
+  await journal.addItem('toro', itemFields({ location: 'CABINET' }));
+  await journal.editItem('corona', { location: 'cabinet' });
+  expect(['reserva', 'toro', 'corona'].map(id => item(id).location)).toEqual(
+    Array(3).fill('Cabinét'),
+  );
 });

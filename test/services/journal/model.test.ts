@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { readBackup } from '../../../src/services/backup/readBackup';
 import { newId } from '../../../src/services/ids';
 import { FLAVOR_TAGS } from '../../../src/shared/domain/records/flavors';
-import { REMINDER_INTERVALS, STAGES, STRENGTHS } from '../../../src/shared/domain/records/records';
+import { STAGES } from '../../../src/shared/domain/records/item';
+import { STRENGTHS } from '../../../src/shared/domain/records/limits';
+import { REMINDER_INTERVALS } from '../../../src/shared/domain/records/settings';
 import { cleanText, storableText } from '../../../src/shared/domain/text/clean';
 import { createMemoryFiles } from '../../standIns/memoryFiles';
 import { createMemoryNotifier } from '../../standIns/memoryNotifier';
@@ -97,7 +99,8 @@ const COMMANDS = {
   markChecked: [({ journal }, { item }) => journal.markChecked([item.id])],
   saveBackup: [({ journal }) => journal.saveBackup()],
   restore: [
-    async ({ journal, files }) => journal.restore(await readBackup(files.saved.at(-1).text)),
+    async ({ journal, files }) =>
+      journal.restore(await readBackup(Buffer.from(files.saved.at(-1).text))),
   ],
   deleteAllData: [({ journal }) => journal.deleteAllData()],
 };

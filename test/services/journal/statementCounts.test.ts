@@ -1,4 +1,6 @@
+import { backupOf } from '../../../dev/sample/backup';
 import { sampleJournal } from '../../../dev/sample/collection';
+import { writeBackup } from '../../../src/services/backup/writeBackup';
 import { replaceRecords } from '../../../src/shared/domain/records/changes';
 import { aForm, NOW, REMINDERS_ON, tastingInput } from '../../support/cellar';
 import { createApp, launchOnPhone, phoneWith, relaunch, transactionOf } from '../../support/launch';
@@ -21,9 +23,10 @@ async function launchCounts(records) {
   return { toFirstCard, inAll: phone.statements.length };
 }
 
-test('start-up takes 8 statements to the first card, then one per 1,000 entries', async () => {
-  expect(await launchCounts(small)).toEqual({ toFirstCard: 8, inAll: 11 });
-  expect(await launchCounts(large)).toEqual({ toFirstCard: 8, inAll: 17 });
+test('start-up takes 5 statements to the first card, with ten years of rounds too, then one per 1,000 entries', async () => {
+  expect(await launchCounts({ ...small, rounds: [] })).toEqual({ toFirstCard: 5, inAll: 15 });
+  expect(await launchCounts(small)).toEqual({ toFirstCard: 5, inAll: 16 });
+  expect(await launchCounts(large)).toEqual({ toFirstCard: 5, inAll: 22 });
 });
 
 describe.each(Object.entries({ small, large }))('in the %s collection', (_, records) => {
@@ -52,10 +55,16 @@ describe.each(Object.entries({ small, large }))('in the %s collection', (_, reco
       6,
       () => journal.addTasting(aForm('a', id), tastingFields({ flavorTags }), true),
     ],
-    ['editing a tasting', 6, () => journal.editTasting(aForm('b', id, tasting), { flavorTags })],
+    ['a round of 100 boxes', 5, () => journal.logRound('Cabinet', 68)],
+    [
+      'a round of every box, which also checks the due ones',
+      6,
+      () => journal.logRound(null, 68, true),
+    ],
+    ['editing a tasting', 5, () => journal.editTasting(aForm('b', id, tasting), { flavorTags })],
     ['deleting a tasting', 5, () => journal.deleteTasting(id, tasting)],
     ['marking all checked', 3, () => journal.markChecked(records.items.map(item => item.id))],
-    ['deleting an item', 9, () => journal.deleteItem(id)],
+    ['deleting an item', 10, () => journal.deleteItem(id)],
   ])('%s takes %i statements', async (__, count, command) => {
     await journal.syncReminders();
     expect(await transactionOf(phone, command)).toHaveLength(count);
@@ -69,4 +78,16 @@ test('turning reminders on stores over 100 rows a statement', async () => {
   const { length } = await transactionOf(phone, journal.syncReminders);
   expect(state().reminders.size).toBeGreaterThan(100);
   expect(length).toBeLessThanOrEqual(2 + Math.ceil(state().reminders.size / 100));
+});
+
+test('undoing a round takes a statement per 100 items at most', async () => {
+  const { phone, journal } = await launchOnPhone(replaceRecords(large));
+  await journal.logRound(null, 68);
+  expect((await transactionOf(phone, journal.undo)).length).toBeLessThanOrEqual(4 + 5);
+});
+
+test('ten years of weekly rounds over 100 boxes add under 3 MB to a backup', () => {
+  const size = records => Buffer.byteLength(writeBackup(backupOf(records)));
+  expect(large.rounds.flatMap(round => round.itemIds)).toHaveLength(52_000);
+  expect(size(large) - size({ ...large, rounds: [] })).toBeLessThan(3_000_000);
 });

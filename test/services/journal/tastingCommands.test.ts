@@ -1,3 +1,4 @@
+import { idOf } from '../../../src/shared/collections';
 import { aForm, CELLAR, DRAFTS, JOURNAL, tastingInput } from '../../support/cellar';
 import { launchOnPhone, relaunch, transactionOf } from '../../support/launch';
 import { itemFields, tastingFields } from '../../support/records';
@@ -38,7 +39,7 @@ describe('a new tasting', () => {
     const statements = (await transactionOf(phone, save)).join('\n');
     expect(statements).toMatch(/^INSERT INTO tasting /m);
     expect(statements).toMatch(/^UPDATE item SET quantity/m);
-    expect(statements).toMatch(/^DELETE FROM draft /m);
+    expect(statements).toMatch(/^DELETE FROM tasting_draft /m);
   });
 
   test('comes first on its day, whatever the clock said, and after later days', async () => {
@@ -157,4 +158,29 @@ test.each([
   const { items, tastings, drafts } = await afterRestart();
   expect(items.get('toro')).toMatchObject({ name: text, brand: text });
   expect([tastings.get('toro')[0].notes, drafts.get('d').notes]).toEqual([text, text]);
+});
+
+test('saving an edit removes every other edit of that tasting, in the same transaction', async () => {
+  await journal.keepDraft({ ...EDIT, id: 'second' }, tastingInput({ rating: 3 }));
+  const statements = await transactionOf(phone, () =>
+    journal.editTasting({ ...EDIT, id: 'third' }, { rating: 5 }),
+  );
+  expect(statements.join()).toContain('DELETE FROM tasting_draft');
+  expect([...(await afterRestart()).drafts.keys()]).toEqual(['new', 'other']);
+});
+
+test('a tasting remembers that it took one only if there was one to take', async () => {
+  for (const id of ['a', 'b']) await journal.addTasting(aForm(id, 'corona'), tastingFields(), true);
+  const took = (await afterRestart()).tastings.get('corona').filter(({ tookOne }) => tookOne);
+  expect(took.map(idOf)).toEqual(['a']);
+});
+
+test('a cigar that is not in the humidor becomes one Finished item, even with a double tap', async () => {
+  const save = () => journal.addTastingWithItem('gift', 'A gift', tastingFields());
+  await Promise.all([save(), save()]);
+  const { items, tastings } = await afterRestart();
+  expect([...items.values()].slice(2)).toMatchObject([
+    { name: 'A gift', stage: 'Finished', quantity: 0 },
+  ]);
+  expect(tastings.get('gift')).toHaveLength(1);
 });

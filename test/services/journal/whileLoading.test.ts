@@ -1,6 +1,6 @@
 import { readBackup } from '../../../src/services/backup/readBackup';
 import { yieldToScreen } from '../../../src/shared/tasks';
-import { CELLAR, JOURNAL } from '../../support/cellar';
+import { CELLAR, CELLAR_WITH_ROUNDS, JOURNAL } from '../../support/cellar';
 import { DAMAGE } from '../../support/damage';
 import { createApp, launchOnPhone, phoneWith, relaunch } from '../../support/launch';
 import { WRITING_COMMANDS } from './writingCommands';
@@ -30,11 +30,11 @@ async function launchToFirstCard(phone) {
 test.each(Object.entries(WRITING_COMMANDS))(
   '%s has the same result while history is loading as after',
   async (_, command) => {
-    const loaded = await launchOnPhone(CELLAR);
+    const loaded = await launchOnPhone(CELLAR_WITH_ROUNDS);
     await command(loaded.journal);
     await loaded.journal.syncReminders();
 
-    const { phone } = await launchOnPhone(CELLAR);
+    const { phone } = await launchOnPhone(CELLAR_WITH_ROUNDS);
     const app = await launchToFirstCard(phone);
     const written = command(app.journal);
     // Lets a write that does not wait for history run to its end first.
@@ -59,7 +59,7 @@ test('the stepper and drafts do not wait for history', async () => {
 test('a backup saved while history is loading holds all of it', async () => {
   const { journal, files } = await launchToFirstCard(await phoneWith(CELLAR));
   await journal.saveBackup();
-  expect(await readBackup(files.saved[0].text)).toEqual(JOURNAL);
+  expect((await readBackup(Buffer.from(files.saved[0].text))).records).toEqual(JOURNAL);
 });
 
 test('no write reaches a file whose damage the launch has not found yet', async () => {

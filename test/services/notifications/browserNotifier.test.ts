@@ -14,6 +14,7 @@ beforeEach(() => {
   global.Notification = jest.fn(function (title, options) {
     Object.assign(this, { title, ...options, close: jest.fn() });
   });
+  global.Notification.permission = 'granted';
   notifier = createNotifier();
 });
 
@@ -69,6 +70,7 @@ test.each([
   ['denied', 'denied'],
   ['default', 'denied'],
 ])("the browser's answer %s is %s", async (answer, permission) => {
+  global.Notification.permission = 'default';
   global.Notification.requestPermission = async () => (global.Notification.permission = answer);
   expect(await notifier.currentPermission()).toBe('denied');
   expect(await notifier.requestPermission()).toBe(permission);
@@ -77,4 +79,15 @@ test.each([
 test('a browser without notifications denies them', async () => {
   delete global.Notification;
   expect(await notifier.requestPermission()).toBe('denied');
+});
+
+test('one that is showing can be taken down, and one that permission kept back never shows', async () => {
+  await schedule('first', HOUR);
+  await schedule('second', DAY);
+  jest.advanceTimersByTime(HOUR);
+  global.Notification.permission = 'denied';
+  jest.runAllTimers();
+  expect(await notifier.showingIds()).toEqual(['first']);
+  await notifier.takeDown('first');
+  expect([await notifier.showingIds(), shown()[0].close.mock.calls.length]).toEqual([[], 1]);
 });

@@ -67,6 +67,18 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(center).toMatchObject({ pending: [], showing: [] });
   });
 
+  test('lists only its own as showing, and takes one down', async () => {
+    await notifier.schedule('b', LATER, content('second'));
+    await notifier.schedule('c', LATER + 1, content('third'));
+    await delivered('item');
+    expect(await notifier.showingIds()).toEqual(['second', 'first']);
+    await notifier.takeDown('second');
+    expect([await notifier.showingIds(), await notifier.pendingIds()]).toEqual([
+      ['first'],
+      ['third'],
+    ]);
+  });
+
   test.each([
     [-1, 'denied'],
     [0, 'denied'],

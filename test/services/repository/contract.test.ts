@@ -1,4 +1,6 @@
+import { leaveRounds } from '../../../src/shared/domain/humidity/readingChanges';
 import { replaceRecords } from '../../../src/shared/domain/records/changes';
+import { NO_RECORDS } from '../../../src/shared/domain/records/records';
 import { createMemoryRepository } from '../../standIns/memoryRepository';
 import {
   aDraft,
@@ -9,16 +11,16 @@ import {
   NOW,
   OTHER_JOURNAL,
   REMINDERS_ON,
+  ROUNDS,
 } from '../../support/cellar';
-import { contentsOf, phoneWith } from '../../support/launch';
-import { anItem, aReading, aTasting } from '../../support/records';
+import { contentsOf, phoneWith, storedIn } from '../../support/launch';
+import { anItem, aReading, aRound, aTasting } from '../../support/records';
 
 const aReminder = (itemId, overrides = {}) => ({
   itemId,
   notificationId: `for-${itemId}`,
   fireAt: NOW + 3,
-  since: NOW + 1,
-  dueAt: NOW + 2,
+  announcedAt: NOW + 1,
   overdue: false,
   wording: 'Check on it',
   announcedBy: null,
@@ -26,10 +28,11 @@ const aReminder = (itemId, overrides = {}) => ({
 });
 
 const REMINDERS = [aReminder('reserva', { overdue: true, announcedBy: 'n' }), aReminder('corona')];
-const FULL = { ...JOURNAL, drafts: DRAFTS, reminders: REMINDERS, settings: REMINDERS_ON };
-const NO_RECORDS = { items: [], readings: [], tastings: [], drafts: [], reminders: [] };
+const FULL = { ...JOURNAL, rounds: ROUNDS, reminders: REMINDERS, settings: REMINDERS_ON };
+const STORED = { ...JOURNAL, rounds: ROUNDS };
+const NOTHING = { ...NO_RECORDS, reminders: [] };
 const FRESH = {
-  ...NO_RECORDS,
+  ...NOTHING,
   settings: { agingReminders: false, reminderIntervalDays: 60, notificationPermission: 'unknown' },
 };
 
@@ -58,16 +61,22 @@ describe.each([
     const ids = items.map(item => item.id);
     const readings = ids.map(itemId => aReading({ itemId }));
     const tastings = ids.map(itemId => aTasting({ itemId, flavorTags: ['Cocoa', 'Hay'] }));
+    const rounds = [aRound({ itemIds: [...ids].sort() })];
     const patch = { lastCheckedAt: NOW, flavorTags: ['Nuts'] };
     await repository.commit([
       ...replaceRecords({ items, readings, tastings }),
-      { kind: 'updateItems', ids, patch },
+      {
+        kind: 'updateItems',
+        patches: ids.map((id, n) => ({ id, ...patch, quantity: n % 999, brand: id })),
+      },
+      { kind: 'addRounds', rounds },
       { kind: 'putReminders', reminders: ids.map(id => aReminder(id)) },
       { kind: 'deleteReminders', itemIds: ids.slice(1) },
     ]);
     expect(await contentsOf(repository)).toEqual({
       ...FRESH,
-      items: items.map(item => ({ ...item, ...patch })),
+      items: items.map((item, n) => ({ ...item, ...patch, quantity: n % 999, brand: item.id })),
+      rounds,
       readings,
       tastings,
       reminders: [aReminder(ids[0])],
@@ -79,26 +88,35 @@ describe.each([
     await repository.commit(
       replaceRecords({ items, readings: readings.toReversed(), tastings: tastings.toReversed() }),
     );
-    expect(await repository.readHistory()).toEqual({ readings, tastings });
+    expect(await repository.readHistory()).toEqual({
+      readings,
+      tastings,
+      rounds: [],
+      reminders: [],
+    });
   });
 
   describe('with records', () => {
     beforeEach(() =>
-      repository.commit([...CELLAR, { kind: 'putReminders', reminders: REMINDERS }]),
+      repository.commit([
+        ...CELLAR,
+        { kind: 'addRounds', rounds: ROUNDS },
+        { kind: 'putReminders', reminders: REMINDERS },
+      ]),
     );
 
     test('gives back every field, after a check and a scrub too', async () => {
       await repository.verify();
       await repository.scrub();
       expect(await contentsOf(repository)).toEqual(FULL);
-      expect(await repository.readRecords()).toEqual(JOURNAL);
+      expect(await storedIn(repository)).toEqual(STORED);
     });
 
     const edited = { ...t1, rating: null, notes: 'Changed', flavorTags: ['Pepper', 'Hay'] };
     const rewritten = { ...otherDraft, notes: 'More' };
     const moved = aReminder('corona', { fireAt: NOW + 9 });
     const patching = patch => [
-      { kind: 'updateItems', ids: ['reserva'], patch },
+      { kind: 'updateItems', patches: [{ id: 'reserva', ...patch }] },
       { items: [{ ...reserva, ...patch }, corona] },
     ];
 
@@ -108,8 +126,9 @@ describe.each([
       ["clears an item's tags", ...patching({ flavorTags: [], updatedAt: NOW })],
       [
         'deletes an item with all that is its own',
-        { kind: 'deleteItem', id: 'reserva' },
+        [...leaveRounds('reserva', ROUNDS), { kind: 'deleteItems', ids: ['reserva'] }],
         {
+          rounds: [{ ...ROUNDS[0], itemIds: ['corona'] }],
           items: [corona],
           readings: [r2],
           tastings: [t2],
@@ -119,7 +138,7 @@ describe.each([
       ],
       [
         'deletes a reading',
-        { kind: 'deleteReading', id: 'r3', itemId: 'reserva' },
+        { kind: 'deleteReadings', readings: [{ id: 'r3', itemId: 'reserva' }] },
         { readings: [r1, r2] },
       ],
       [
@@ -129,15 +148,25 @@ describe.each([
       ],
       [
         'deletes a tasting with the draft that edits it',
-        { kind: 'deleteTasting', id: 't1', itemId: 'reserva' },
+        { kind: 'deleteTastings', tastings: [t1] },
         { tastings: [t2, t3], drafts: [newDraft, otherDraft] },
       ],
       [
         'rewrites a draft',
-        { kind: 'putDraft', draft: rewritten },
+        { kind: 'putDrafts', drafts: [rewritten] },
         { drafts: [newDraft, editDraft, rewritten] },
       ],
-      ['deletes a draft', { kind: 'deleteDraft', id: 'new' }, { drafts: [editDraft, otherDraft] }],
+      [
+        'adds an item to a round',
+        { kind: 'joinRounds', itemId: 'corona', rounds: [ROUNDS[1]] },
+        { rounds: [ROUNDS[0], { ...ROUNDS[1], itemIds: ['corona', 'reserva'] }] },
+      ],
+      ["deletes the item's draft", { kind: 'setItemDraft', itemDraft: null }, { itemDraft: null }],
+      [
+        'deletes a draft',
+        { kind: 'deleteDrafts', ids: ['new'] },
+        { drafts: [editDraft, otherDraft] },
+      ],
       [
         'moves a reminder',
         { kind: 'putReminders', reminders: [moved] },
@@ -148,11 +177,11 @@ describe.each([
         { kind: 'deleteReminders', itemIds: ['corona'] },
         { reminders: [REMINDERS[0]] },
       ],
-      ['deletes all records, but not the settings', { kind: 'deleteRecords' }, NO_RECORDS],
+      ['deletes all records, but not the settings', { kind: 'deleteRecords' }, NOTHING],
       ['accepts an empty list', { kind: 'deleteReminders', itemIds: [] }, {}],
-      ['accepts deleting what is not there', { kind: 'deleteItem', id: 'gone' }, {}],
+      ['accepts deleting what is not there', { kind: 'deleteItems', ids: ['gone'] }, {}],
     ])('%s, and changes nothing else', async (__, change, changed) => {
-      await repository.commit([change]);
+      await repository.commit([change].flat());
       expect(await contentsOf(repository)).toEqual({ ...FULL, ...changed });
     });
 
@@ -165,32 +194,34 @@ describe.each([
       ['a tasting without its item', adding(aTasting())],
       ['a reading without its item', { kind: 'addReadings', readings: [aReading()] }],
       ['a reminder without its item', { kind: 'putReminders', reminders: [aReminder('gone')] }],
-      ['a draft without its item', { kind: 'putDraft', draft: aDraft(aForm('d', 'gone')) }],
+      ['a draft without its item', { kind: 'putDrafts', drafts: [aDraft(aForm('d', 'gone'))] }],
+      ['a round without its item', { kind: 'addRounds', rounds: [aRound()] }],
+      ['deleting an item that is still in a round', { kind: 'deleteItems', ids: ['corona'] }],
       [
         'a draft without its tasting',
-        { kind: 'putDraft', draft: aDraft(aForm('d', 'reserva', 'gone')) },
+        { kind: 'putDrafts', drafts: [aDraft(aForm('d', 'reserva', 'gone'))] },
       ],
     ])('refuses %s, and undoes the changes before it', async (__, change) => {
       await expect(
-        repository.commit([{ kind: 'deleteItem', id: 'corona' }, change]),
+        repository.commit([{ kind: 'deleteTastings', tastings: [t2] }, change]),
       ).rejects.toMatchObject({ fault: 'unavailable' });
-      expect(await repository.readRecords()).toEqual(JOURNAL);
+      expect(await storedIn(repository)).toEqual(STORED);
       expect(await contentsOf(repository)).toEqual(FULL);
     });
 
     test('never lets a read see part of a write', async () => {
       const [, failed, , replaced] = await Promise.allSettled([
         repository.commit([{ kind: 'deleteRecords' }, adding(aTasting())]),
-        repository.readRecords(),
+        storedIn(repository),
         repository.commit(replaceRecords(OTHER_JOURNAL)),
-        repository.readRecords(),
+        storedIn(repository),
       ]);
-      expect([failed.value, replaced.value]).toEqual([JOURNAL, OTHER_JOURNAL]);
+      expect([failed.value, replaced.value]).toEqual([STORED, OTHER_JOURNAL]);
     });
 
     test('recovers to the given journal alone, and reports progress to the end', async () => {
       const onProgress = jest.fn();
-      await repository.recover(OTHER_JOURNAL, onProgress);
+      await repository.recover(replaceRecords(OTHER_JOURNAL), onProgress);
       expect(await contentsOf(repository)).toEqual({ ...FRESH, ...OTHER_JOURNAL });
       expect(onProgress).toHaveBeenLastCalledWith(1);
     });
@@ -203,11 +234,11 @@ test("the stand-in's switches fail writes and opening", async () => {
     fault: 'damaged',
   });
   await expect(repository.commit(CELLAR)).rejects.toThrow();
-  await expect(repository.recover(JOURNAL)).rejects.toThrow();
+  await expect(repository.recover(replaceRecords(JOURNAL))).rejects.toThrow();
   await expect(repository.open()).rejects.toMatchObject({ fault: 'damaged' });
-  expect((await repository.readRecords()).items).toEqual([]);
+  expect((await storedIn(repository)).items).toEqual([]);
 
   repository.failWrites = false;
-  await repository.recover(JOURNAL);
+  await repository.recover(replaceRecords(JOURNAL));
   expect(await contentsOf(repository)).toEqual({ ...FRESH, ...JOURNAL });
 });

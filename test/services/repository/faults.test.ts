@@ -1,4 +1,8 @@
+import { backupOf } from '../../../dev/sample/backup';
+import { createFlagStorage } from '../../../src/services/flags';
+import { ITEM } from '../../../src/services/repository/tables';
 import { yieldToScreen } from '../../../src/shared/tasks';
+import { reports } from '../../setup/reports';
 import { createMemoryRepository } from '../../standIns/memoryRepository';
 import { CELLAR, JOURNAL, OTHER_JOURNAL } from '../../support/cellar';
 import { DAMAGE, PAGE, withPageFilled } from '../../support/damage';
@@ -50,6 +54,15 @@ const after = sql => () => {
 test.each([
   ...Object.entries(DAMAGE).map(([name, spoil]) => [name, 'damaged', spoil]),
   ['a table missing', 'damaged', after('DROP TABLE tasting_tag')],
+  ['a column missing', 'damaged', after('ALTER TABLE item DROP COLUMN wrapper')],
+  ['an unknown stage', 'damaged', after("UPDATE item SET stage = 'Agign'")],
+  ['an unknown tag', 'damaged', after("UPDATE tasting_tag SET tag = 'Cofee' WHERE tag = 'Coffee'")],
+  [
+    'a tasting without its item',
+    'damaged',
+    after("UPDATE tasting SET itemId = 'x' WHERE id = 't2'"),
+  ],
+  ['a draft that does not parse', 'damaged', after("UPDATE item_draft SET input = '{'")],
   ['its settings missing', 'damaged', after('DELETE FROM settings')],
   ['its format number wiped', 'damaged', after('PRAGMA user_version = 0')],
   ['a negative format number', 'damaged', after('PRAGMA user_version = -1')],
@@ -77,10 +90,20 @@ test.each([0x00, 0xff])('any one page filled with the byte %i is found', async b
   }
 });
 
-test('a file of zero bytes, as a killed first launch leaves, starts a new journal', async () => {
+test('a file of zero bytes is damage where a journal was kept, and else a first launch', async () => {
   phone.putFile(Buffer.alloc(0));
+  expect((await launchWatched()).state().status).toBe('damaged');
+  await createFlagStorage().clear();
   const { status, items } = (await relaunch(phone)).state();
   expect([status, items.size]).toEqual(['ready', 0]);
+});
+
+test("a column that only the app's SQL gets wrong is a bug, not damage, and is reported", async () => {
+  const columns = jest.replaceProperty(ITEM, 'columns', [...ITEM.columns, 'wraper']);
+  const { status, failure } = (await launchWatched()).state();
+  columns.restore();
+  expect([status, failure.message]).toEqual(['crashed', 'no such column: wraper']);
+  expect(reports).toEqual(['Slowleaf failed while opening the journal: no such column: wraper']);
 });
 
 test('a file that will not open is left as it is, even by a restore', async () => {
@@ -90,7 +113,7 @@ test('a file that will not open is left as it is, even by a restore', async () =
 
   phone.canOpen = () => true;
   await expectWritesRefused(app);
-  await expect(app.journal.restore(OTHER_JOURNAL)).rejects.toThrow();
+  await expect(app.journal.restore(backupOf(OTHER_JOURNAL))).rejects.toThrow();
   await expect(app.journal.saveBackup()).rejects.toThrow();
   expectOnlyFile(whole);
   await expectWholeOnRetry(app);
@@ -98,7 +121,7 @@ test('a file that will not open is left as it is, even by a restore', async () =
 
 test('a file from a later version is not replaced by a restore', async () => {
   const newer = after('PRAGMA user_version = 99')();
-  await expect((await launchWatched()).journal.restore(OTHER_JOURNAL)).rejects.toThrow();
+  await expect((await launchWatched()).journal.restore(backupOf(OTHER_JOURNAL))).rejects.toThrow();
   expectOnlyFile(newer);
 });
 

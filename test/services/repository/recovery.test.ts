@@ -1,6 +1,7 @@
+import { backupOf } from '../../../dev/sample/backup';
 import { CELLAR, JOURNAL, OTHER_JOURNAL } from '../../support/cellar';
 import { DAMAGE } from '../../support/damage';
-import { launchOnPhone, relaunch, transactionOf } from '../../support/launch';
+import { launchOnPhone, relaunch, storedIn, transactionOf } from '../../support/launch';
 import { itemFields } from '../../support/records';
 
 const [FIRST, SECOND, THIRD] = ['slowleaf-1.db', 'slowleaf-2.db', 'slowleaf-3.db'];
@@ -16,24 +17,24 @@ async function launchDamaged(spoil = DAMAGE['a bad page of tastings']) {
 async function expectReadyWith(app, records) {
   expect(app.state().status).toBe('ready');
   expect([...app.state().items.values()]).toEqual(records.items);
-  expect(await app.repository.readRecords()).toEqual(records);
+  expect(await storedIn(app.repository)).toEqual(records);
 }
 
 async function recoveryLength() {
   const { phone, journal } = await launchDamaged();
-  return (await transactionOf(phone, () => journal.restore(OTHER_JOURNAL))).length;
+  return (await transactionOf(phone, () => journal.restore(backupOf(OTHER_JOURNAL)))).length;
 }
 
 async function failRecovery(nth) {
   const app = await launchDamaged();
   app.phone.failStatement(nth);
-  await expect(app.journal.restore(OTHER_JOURNAL)).rejects.toThrow('disk I/O error');
+  await expect(app.journal.restore(backupOf(OTHER_JOURNAL))).rejects.toThrow('disk I/O error');
   return app;
 }
 
 test.each(Object.entries(DAMAGE))('a restore keeps the file with %s', async (_, spoil) => {
   const app = await launchDamaged(spoil);
-  await app.journal.restore(OTHER_JOURNAL);
+  await app.journal.restore(backupOf(OTHER_JOURNAL));
   await expectReadyWith(app, OTHER_JOURNAL);
   await expectReadyWith(await relaunch(app.phone), OTHER_JOURNAL);
   expect(app.phone.readFile(FIRST).equals(app.damaged)).toBe(true);
@@ -45,7 +46,7 @@ test('a recovery that fails at any statement changes nothing, and then works', a
     await app.journal.load();
     expect(app.state().status).toBe('damaged');
 
-    await app.journal.restore(OTHER_JOURNAL);
+    await app.journal.restore(backupOf(OTHER_JOURNAL));
     await expectReadyWith(app, OTHER_JOURNAL);
     expect(app.phone.files()).toEqual([FIRST, SECOND]);
     expect(app.phone.readFile(FIRST).equals(app.damaged)).toBe(true);
@@ -56,7 +57,7 @@ test('if the app is killed during a recovery, the old file is still the journal'
   for (let nth = (await recoveryLength()) - 1; nth > 0; nth--) {
     const { phone, journal, whole, damaged } = await launchDamaged();
     const killed = phone.killAfterStatement(nth);
-    journal.restore(OTHER_JOURNAL);
+    journal.restore(backupOf(OTHER_JOURNAL));
     await killed;
     expect((await relaunch(phone)).state().status).toBe('damaged');
     expect(phone.readFile(FIRST).equals(damaged)).toBe(true);
@@ -78,20 +79,20 @@ test.each([
 
 test('a recovered file that is damaged in turn is kept too, and no older one is shown', async () => {
   const { phone, journal, whole } = await launchDamaged();
-  await journal.restore(OTHER_JOURNAL);
+  await journal.restore(backupOf(OTHER_JOURNAL));
   phone.putFile(whole, FIRST);
   phone.putFile(phone.readFile(SECOND).fill('x', 0, 16), SECOND);
 
   const app = await relaunch(phone);
   expect(app.state().status).toBe('damaged');
-  await app.journal.restore(OTHER_JOURNAL);
+  await app.journal.restore(backupOf(OTHER_JOURNAL));
   await expectReadyWith(app, OTHER_JOURNAL);
   expect(phone.files()).toEqual([FIRST, SECOND, THIRD]);
 });
 
 test('Delete all data removes the kept file and its log, and the journal goes on', async () => {
   const { phone, journal } = await launchDamaged();
-  await journal.restore(OTHER_JOURNAL);
+  await journal.restore(backupOf(OTHER_JOURNAL));
   phone.putFile(Buffer.from('Old pages'), `${FIRST}-wal`);
   await journal.deleteAllData();
   expect(phone.files()).toEqual([SECOND]);

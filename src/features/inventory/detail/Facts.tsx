@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Item } from '../../../shared/domain/records/records';
+import type { Item } from '../../../shared/domain/records/item';
 import { strengthLabel } from '../../../shared/domain/text/format';
 import { TagBadges } from '../../../shared/ui/Badge';
 import { Card, Divider } from '../../../shared/ui/Card';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useJournal } from '../../../services/journal/context';
 import { USUAL_HUMIDITY } from '../../../shared/domain/humidity/range';
-import { readingForm } from '../../../shared/domain/items/itemForm';
 import { Button } from '../../../shared/ui/Button';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { Sheet } from '../../../shared/ui/feedback/Sheet';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { TextField } from '../../../shared/ui/form/TextField';
 import { useCheckedForm } from '../../../shared/ui/form/useCheckedForm';
+import { readingForm } from './readingForm';
 
 const HINT = { text: `The usual range is ${USUAL_HUMIDITY.low} to ${USUAL_HUMIDITY.high}` };
 
@@ -40,7 +40,7 @@ function ReadingForm({ itemId, onClose }: Props): ReactElement {
           hint={() => HINT}
           inputMode="decimal"
           autoFocus
-          onSubmitEditing={save}
+          onSubmitEditing={() => save()}
         />
       </FormRow>
       <Button label="Save" onPress={save} />

@@ -1,6 +1,7 @@
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useIsGone, useJournal } from '../../../services/journal/context';
-import { entriesOf } from '../../../services/journal/state';
+import { readingsOf } from '../../../shared/domain/humidity/readings';
+import { entriesOf } from '../../../shared/domain/records/records';
 import { listCounts } from '../../../shared/domain/text/format';
 import { useLeaveWhen, useStack } from '../../../shared/navigation';
 import { Button } from '../../../shared/ui/Button';
@@ -8,6 +9,7 @@ import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { TopBar } from '../../../shared/ui/headers';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
+import { useOpenItemForm } from '../form/useOpenItemForm';
 import { Overview, type OverviewProps } from './Overview';
 
 interface Props extends OverviewProps {
@@ -19,19 +21,21 @@ interface Props extends OverviewProps {
 export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): ReactElement {
   const journal = useJournal();
   const navigation = useStack();
+  const openItemForm = useOpenItemForm();
   const { confirm, attempt } = useFeedback();
   const overview = useMemo(() => <Overview itemId={itemId} Check={Check} />, [itemId, Check]);
   useLeaveWhen(useIsGone(itemId));
 
   async function remove(): Promise<void> {
-    const { items, tastings, readings } = await journal.wholeState();
+    const state = await journal.wholeState();
     const history = listCounts({
-      tasting: entriesOf(tastings, itemId).length,
-      reading: entriesOf(readings, itemId).length,
+      tasting: entriesOf(state.tastings, itemId).length,
+      reading: readingsOf(state, itemId).length,
+      draft: [...state.drafts.values()].filter(draft => draft.itemId === itemId).length,
     });
     const sure = await confirm({
       title: 'Delete this item?',
-      message: `This deletes ${items.get(itemId)?.name}${history && ` and its ${history}`}. It can't be undone.`,
+      message: `This deletes ${state.items.get(itemId)?.name}${history && ` and its ${history}`}.`,
       yes: 'Delete',
     });
     if (sure) await attempt(journal.deleteItem(itemId));
@@ -43,12 +47,12 @@ export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): Re
         <IconButton
           label="Add another like this"
           icon="plus-box-multiple-outline"
-          onPress={() => navigation.navigate('ItemForm', { likeId: itemId })}
+          onPress={() => openItemForm(itemId)}
         />
         <IconButton
           label="Edit"
           icon="pencil-outline"
-          onPress={() => navigation.navigate('ItemForm', { editId: itemId })}
+          onPress={() => navigation.navigate('ItemForm', { id: itemId })}
         />
         <IconButton label="Delete" icon="trash-can-outline" onPress={remove} />
       </TopBar>

@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useItem, useJournal, useToday } from '../../../services/journal/context';
-import { formatDay, timeBetween } from '../../../shared/domain/days';
-import { STAGES, type Day, type Item, type Stage } from '../../../shared/domain/records/records';
+import { formatDay, timeBetween, type Day } from '../../../shared/domain/days';
+import { STAGES, type Item, type Stage } from '../../../shared/domain/records/item';
 import { brandAndLine } from '../../../shared/domain/text/format';
 import { makeStyles } from '../../../shared/theme/theme';
 import { Card, Divider } from '../../../shared/ui/Card';
@@ -27,7 +27,7 @@ function StageControl({ item }: { item: Item }): ReactElement {
   async function move(stage: Stage): Promise<void> {
     if (stage === item.stage) return;
     haptic();
-    if (await mayMove(item, stage)) await attempt(journal.editItem(item.id, { stage }));
+    if (await mayMove(item, stage)) await attempt(journal.moveItem(item.id, stage));
   }
 
   return <Segmented label="Stage" options={STAGES} value={item.stage} onChoose={move} />;

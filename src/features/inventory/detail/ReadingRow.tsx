@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal } from '../../../services/journal/context';
 import { dayOf, formatDay } from '../../../shared/domain/days';
-import type { Reading } from '../../../shared/domain/records/records';
+import type { Reading } from '../../../shared/domain/records/entries';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';

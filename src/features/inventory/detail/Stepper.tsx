@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJournal } from '../../../services/journal/context';
-import type { Item } from '../../../shared/domain/records/records';
+import type { Item } from '../../../shared/domain/records/item';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
@@ -16,7 +16,7 @@ export function Stepper({ item }: { item: Item }): ReactElement {
   async function step(by: number): Promise<void> {
     haptic();
     const stepped = await attempt(journal.stepQuantity(item.id, by));
-    if (stepped) await offer(item, stepped.result);
+    if (stepped) await offer(item.id, stepped.result);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import type { ItemInput } from '../../../shared/domain/items/itemForm';
-import { STAGES } from '../../../shared/domain/records/records';
+import type { ItemInput } from '../../../shared/domain/records/drafts';
+import { STAGES } from '../../../shared/domain/records/item';
 import { FormSection } from '../../../shared/ui/form/FormSection';
 import { StrengthField } from '../../../shared/ui/form/StrengthField';
 import { TagPicker } from '../../../shared/ui/form/TagPicker';

@@ -1,29 +1,42 @@
 import { useImperativeHandle, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import * as v from 'valibot';
 import { useJournal } from '../../../services/journal/context';
-import { formatDay } from '../../../shared/domain/days';
-import type { ItemInput } from '../../../shared/domain/items/itemForm';
+import { formatDay, yearOf, type Day } from '../../../shared/domain/days';
+import { typedWhole } from '../../../shared/domain/input/typed';
+import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
+import type { ItemInput } from '../../../shared/domain/records/drafts';
 import { makeStyles, TOUCH } from '../../../shared/theme/theme';
 import { DateInput } from '../../../shared/ui/form/DateInput';
-import { errorRemark, FieldFrame, valueBox } from '../../../shared/ui/form/FieldFrame';
+import { errorRemark, FieldFrame, valueBox, type Remark } from '../../../shared/ui/form/FieldFrame';
 import { useReveal } from '../../../shared/ui/form/FormScroll';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Text } from '../../../shared/ui/Text';
 
-const LABEL = 'Purchase date';
+const LABEL = ITEM_FIELDS.purchaseDate.label;
+
+function earlyWarning(day: Day, typedYear: string): Remark | undefined {
+  const year = v.parse(typedWhole, typedYear);
+  const early = day !== '' && year !== null && yearOf(day) < year;
+  return early
+    ? { text: `This is before the production year, ${year}`, ink: 'warning' }
+    : undefined;
+}
 
 export function PurchaseDateField({ control }: { control: FormControl<ItemInput> }): ReactElement {
   const styles = useStyles();
   const { today } = useJournal();
   const { field, fieldState } = useController({ control, name: 'purchaseDate' });
   const { value, onChange } = field;
+  const year = useWatch({ control, name: 'productionYear' });
+  const remark = errorRemark(fieldState.error?.message) ?? earlyWarning(value, year);
   const reveal = useReveal();
   useImperativeHandle(field.ref, () => ({ focus: reveal }));
 
   return (
-    <FieldFrame label={LABEL} empty={value === ''} remark={errorRemark(fieldState.error?.message)}>
+    <FieldFrame label={LABEL} empty={value === ''} remark={remark}>
       <DateInput label={LABEL} value={value} today={today} onChange={onChange} style={styles.value}>
         {value !== '' && <Text>{formatDay(value)}</Text>}
       </DateInput>

@@ -1,113 +1,131 @@
 import { memo, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
-import type { ItemInput } from '../../../shared/domain/items/itemForm';
-import type { Item } from '../../../shared/domain/records/records';
+import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
+import {
+  TYPED_FIELDS,
+  type ItemInput,
+  type TypedField,
+} from '../../../shared/domain/records/drafts';
+import type { Item } from '../../../shared/domain/records/item';
+import { useTheme } from '../../../shared/theme/theme';
+import { RemarkLine, type Remark } from '../../../shared/ui/form/FieldFrame';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
-import { TextField } from '../../../shared/ui/form/TextField';
+import { humidityRemark } from '../../../shared/ui/form/humidityRemark';
+import { NAME_KEYBOARD, TextField } from '../../../shared/ui/form/TextField';
 import type { Form } from '../../../shared/ui/form/useCheckedForm';
+import type { OriginSupply } from './originSupply';
 import { PurchaseDateField } from './PurchaseDateField';
 import { SuggestionChips } from './SuggestionChips';
-import { SUGGESTED_FIELDS } from './suggestions';
-import { useOriginFill } from './useOriginFill';
+import { useSuppliedOrigin } from './useSuppliedOrigin';
 
-// Autocorrect would rewrite Spanish names.
-const NAME: TextInputProps = { autoCapitalize: 'words', autoCorrect: false };
-const WHOLE: TextInputProps = { inputMode: 'numeric', selectTextOnFocus: true };
+type LineField = Exclude<TypedField, 'purchaseDate' | 'notes'>;
 
 /** In the order in which Next visits them. */
-const FIELDS = {
-  name: { label: 'Name', keyboard: NAME },
-  brand: { label: 'Brand', keyboard: NAME },
-  line: { label: 'Line', keyboard: NAME },
-  factory: { label: 'Factory', keyboard: NAME },
-  country: { label: 'Country', keyboard: NAME },
-  productionYear: { label: 'Production year', keyboard: WHOLE },
-  wrapper: { label: 'Wrapper', keyboard: NAME },
-  binder: { label: 'Binder', keyboard: NAME },
-  quantity: { label: 'Quantity', keyboard: WHOLE },
-  humidityPct: { label: 'Humidity %', keyboard: { ...WHOLE, inputMode: 'decimal' } },
-} satisfies Record<string, { label: string; keyboard: TextInputProps }>;
+const ORDER = TYPED_FIELDS.filter(name => name !== 'purchaseDate' && name !== 'notes');
 
-type Name = keyof typeof FIELDS;
-const ORDER = Object.keys(FIELDS) as Name[];
+/** The fields that take figures. Any other takes a name, and all but the item's own get suggestions. */
+const KEYPADS: Partial<
+  Record<LineField, Pick<TextInputProps, 'inputMode' | 'keyboardType' | 'autoCorrect'>>
+> = {
+  productionYear: { inputMode: 'numeric' },
+  quantity: { inputMode: 'numeric' },
+  humidityPct: { inputMode: 'decimal' },
+  // A number pad has no currency signs.
+  priceEach: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
+};
+
+const READINGS_STAY = { text: 'A new value adds a reading. Left blank, the readings stay' };
 
 interface Props {
   form: Form<ItemInput>;
   /** The items to learn from. */
   earlier: readonly Item[];
+  supply: OriginSupply;
+  /** What the app put in a new item's fields. */
+  prefilled?: ItemInput;
   /** The field in which typing starts. */
-  first?: Name;
+  first?: LineField;
   hasReadings: boolean;
 }
 
-export const TypedFields = memo(({ form, earlier, first, hasReadings }: Props): ReactElement => {
-  // Not cleared on blur: the suggestions would vanish under the finger that is choosing one.
-  const [active, setActive] = useState<Name>();
-  const { factory, country } = useOriginFill(form, earlier);
-  const hints: Partial<Record<Name, string | false>> = {
-    factory: factory && `Filled in from ${factory.from}`,
-    country: country && `Filled in from ${country.from}`,
-    humidityPct: hasReadings && 'Left blank, the readings stay',
-  };
+export const TypedFields = memo(
+  ({ form, earlier, supply, prefilled, first, hasReadings }: Props): ReactElement => {
+    const { narrow } = useTheme();
+    // Not cleared on blur: the suggestions would vanish under the finger that is choosing one.
+    const [active, setActive] = useState<LineField>();
+    const supplied: Partial<Record<LineField, { from: string }>> = useSuppliedOrigin(form, supply);
+    const source = (supplied.factory ?? supplied.country)?.from;
 
-  function moveOn(from: Name): void {
-    const next = ORDER.at(ORDER.indexOf(from) + 1);
-    if (next) form.setFocus(next);
-    else Keyboard.dismiss();
-  }
+    function moveOn(from: LineField): void {
+      const next = ORDER.at(ORDER.indexOf(from) + 1);
+      if (next) form.setFocus(next);
+      else Keyboard.dismiss();
+    }
 
-  function field(name: Name): ReactElement {
-    const text = hints[name];
-    return (
-      <TextField
-        key={name}
-        {...FIELDS[name].keyboard}
-        control={form.control}
-        name={name}
-        label={FIELDS[name].label}
-        hint={text ? () => ({ text }) : undefined}
-        autoFocus={name === first}
-        enterKeyHint={name === ORDER.at(-1) ? 'done' : 'next'}
-        submitBehavior="submit"
-        onFocus={() => setActive(name)}
-        onSubmitEditing={() => moveOn(name)}
-      />
-    );
-  }
+    function humidityHint(typed: string): Remark | undefined {
+      return humidityRemark(typed) ?? (hasReadings ? READINGS_STAY : undefined);
+    }
 
-  function row(...names: Name[]): ReactElement {
-    const suggested = SUGGESTED_FIELDS.find(name => name === active && names.includes(name));
-    const suggestions = suggested && (
-      <SuggestionChips
-        key={suggested}
-        control={form.control}
-        field={suggested}
-        earlier={earlier}
-        onChoose={value => {
-          form.setValue(suggested, value, { shouldValidate: true });
-          moveOn(suggested);
-        }}
-      />
-    );
-    return <FormRow below={suggestions}>{names.map(field)}</FormRow>;
-  }
+    function field(name: LineField): ReactElement {
+      return (
+        <TextField
+          key={name}
+          {...(KEYPADS[name] ?? NAME_KEYBOARD)}
+          control={form.control}
+          name={name}
+          label={ITEM_FIELDS[name].label}
+          hint={name === 'humidityPct' ? humidityHint : undefined}
+          replaceable={value => name in KEYPADS || !!supplied[name] || value === prefilled?.[name]}
+          autoFocus={name === first}
+          enterKeyHint={name === ORDER.at(-1) ? 'done' : 'next'}
+          submitBehavior="submit"
+          onFocus={() => setActive(name)}
+          onSubmitEditing={() => moveOn(name)}
+        />
+      );
+    }
 
-  return (
-    <>
-      {row('name')}
-      {row('brand', 'line')}
-      <FormSection title="Origin">
-        {row('factory')}
-        {row('country', 'productionYear')}
-      </FormSection>
-      <FormSection title="Composition">{row('wrapper', 'binder')}</FormSection>
-      <FormSection title="Storage">
-        {row('quantity', 'humidityPct')}
-        <FormRow>
-          <PurchaseDateField control={form.control} />
+    function row(names: LineField[], beside?: ReactElement): ReactElement {
+      const suggested = names.find(name => name === active && name !== 'name' && !KEYPADS[name]);
+      const suggestions = suggested && (
+        <SuggestionChips
+          key={suggested}
+          control={form.control}
+          field={suggested}
+          earlier={earlier}
+          onChoose={value => {
+            form.setValue(suggested, value, { shouldValidate: true });
+            moveOn(suggested);
+          }}
+        />
+      );
+      return (
+        <FormRow below={suggestions}>
+          {names.map(field)}
+          {beside}
         </FormRow>
-      </FormSection>
-    </>
-  );
-});
+      );
+    }
+
+    const purchaseDate = <PurchaseDateField control={form.control} />;
+    return (
+      <>
+        {row(['name'])}
+        {row(['brand', 'line'])}
+        {row(['vitola'])}
+        <FormSection title="Origin">
+          {row(['factory'])}
+          {row(['country', 'productionYear'])}
+          {source !== undefined && <RemarkLine text={`Filled in from ${source}`} />}
+        </FormSection>
+        <FormSection title="Composition">{row(['wrapper', 'binder'])}</FormSection>
+        <FormSection title="Storage">
+          {row(narrow ? ['quantity', 'humidityPct'] : ['quantity', 'humidityPct', 'priceEach'])}
+          {narrow ? row(['priceEach', 'location']) : row(['location'], purchaseDate)}
+          {narrow && row([], purchaseDate)}
+        </FormSection>
+      </>
+    );
+  },
+);

@@ -1,16 +1,7 @@
-import type { Item } from '../../../shared/domain/records/records';
-import { spellingKey } from '../../../shared/domain/text/fold';
-import { knownValues, type KnownValue } from './suggestions';
+import { ORIGIN_FIELDS, type OriginField } from '../../../shared/domain/records/drafts';
+import { itemsWith, knownValues, type KnownValue } from './suggestions';
 
-export const FILLED_FIELDS = ['factory', 'country'] as const;
-export type FilledField = (typeof FILLED_FIELDS)[number];
-
-export type KnownOrigin = Partial<Record<FilledField, { value: string; from: string }>>;
-
-function itemsWith(known: readonly KnownValue[], typed: string): Item[] {
-  const wanted = spellingKey(typed);
-  return known.find(({ key }) => key === wanted)?.items ?? [];
-}
+export type KnownOrigin = Partial<Record<OriginField, { value: string; from: string }>>;
 
 /**
  * The factory and country on which all earlier items of this brand and line agree.
@@ -23,7 +14,7 @@ export function knownOrigin(
 ): KnownOrigin {
   const earlier = itemsWith(knownValues(itemsWith(brands, brand), 'line'), line);
   const origin: KnownOrigin = {};
-  for (const field of FILLED_FIELDS) {
+  for (const field of ORIGIN_FIELDS) {
     const values = knownValues(earlier, field);
     if (values.length === 1)
       origin[field] = { value: values[0].value, from: values[0].items[0].name };

@@ -1,18 +1,8 @@
-import { groupBy } from '../../../shared/collections';
-import { compare } from '../../../shared/domain/items/order';
-import type { Item } from '../../../shared/domain/records/records';
+import { compare, groupBy } from '../../../shared/collections';
+import type { TypedField } from '../../../shared/domain/records/drafts';
+import type { Item } from '../../../shared/domain/records/item';
 import { spellingKey } from '../../../shared/domain/text/fold';
 import { matcher, searchable, type Searchable } from '../../../shared/domain/text/search';
-
-export const SUGGESTED_FIELDS = [
-  'brand',
-  'line',
-  'factory',
-  'country',
-  'wrapper',
-  'binder',
-] as const;
-export type SuggestedField = (typeof SUGGESTED_FIELDS)[number];
 
 const CIGAR_COUNTRIES = [
   'Nicaragua',
@@ -45,10 +35,10 @@ export interface KnownValue {
 /** The values that these items have for a field, most used first, then any unused `extras`. */
 export function knownValues(
   items: Iterable<Item>,
-  field: SuggestedField,
+  field: TypedField,
   extras: readonly string[] = [],
 ): KnownValue[] {
-  const spellings = [...groupBy(items, item => item[field] ?? '')]
+  const spellings = [...groupBy(items, item => String(item[field] ?? ''))]
     .filter(([value]) => value !== '')
     .sort(([a, withA], [b, withB]) => withB.length - withA.length || compare(a, b))
     .concat(extras.map(value => [value, []]));
@@ -61,8 +51,23 @@ export function knownValues(
   ).sort((a, b) => b.items.length - a.items.length);
 }
 
-export function valuesToSuggest(items: Iterable<Item>, field: SuggestedField): KnownValue[] {
-  return knownValues(items, field, field === 'country' ? CIGAR_COUNTRIES : []);
+/** For a line, the lines of `brand` come first. */
+export function valuesToSuggest(
+  items: Iterable<Item>,
+  field: TypedField,
+  brand = '',
+): KnownValue[] {
+  const known = knownValues(items, field, field === 'country' ? CIGAR_COUNTRIES : []);
+  if (field !== 'line') return known;
+  const ofBrand = new Set(itemsWith(knownValues(items, 'brand'), brand));
+  const leads = (line: KnownValue): number => Number(line.items.some(item => ofBrand.has(item)));
+  return known.sort((a, b) => leads(b) - leads(a));
+}
+
+/** The items that have this value, however it is spelled. */
+export function itemsWith(known: readonly KnownValue[], typed: string): Item[] {
+  const wanted = spellingKey(typed);
+  return known.find(({ key }) => key === wanted)?.items ?? [];
 }
 
 /** Values with a word that begins as typed lead, or one letter would bring the same few each time. */

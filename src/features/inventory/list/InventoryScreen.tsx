@@ -1,76 +1,56 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FAB } from 'react-native-paper';
+import { useStore } from 'zustand';
 import { useJournal, useSelect } from '../../../services/journal/context';
-import type { Item } from '../../../shared/domain/records/records';
-import { countOf, dotted, formatCount } from '../../../shared/domain/text/format';
-import { useStack } from '../../../shared/navigation';
-import { EDGE, useTheme } from '../../../shared/theme/theme';
+import { idOf } from '../../../shared/collections';
+import { isOnHand } from '../../../shared/domain/items/stages';
+import type { Item } from '../../../shared/domain/records/item';
+import { countOf, dotted, partOf } from '../../../shared/domain/text/format';
+import { EDGE } from '../../../shared/theme/theme';
+import { AddButton } from '../../../shared/ui/AddButton';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { TabTitle } from '../../../shared/ui/headers';
+import { useInView } from '../../../shared/ui/inView';
 import { Row } from '../../../shared/ui/Row';
 import { Screen } from '../../../shared/ui/Screen';
 import { TextButton } from '../../../shared/ui/TextButton';
+import { useOpenItemForm } from '../form/useOpenItemForm';
 import { FilterChips } from './FilterChips';
+import { useInventoryView, WHOLE_INVENTORY } from './inventoryView';
 import { ItemList } from './ItemList';
 import { SearchBox } from './SearchBox';
 import { SortButton } from './SortButton';
-import { useInventory, type Filter } from './useInventory';
+import { useInventory } from './useInventory';
 
 function totals(shown: readonly Item[], total: number): string {
-  const part = shown.length < total ? `${formatCount(shown.length)} of ` : '';
-  const cigars = shown.reduce((sum, item) => sum + item.quantity, 0);
-  return dotted(part + countOf(total, 'item'), countOf(cigars, 'cigar'));
+  const cigars = shown.filter(isOnHand).reduce((sum, item) => sum + item.quantity, 0);
+  return dotted(partOf(shown.length, total, 'item'), countOf(cigars, 'cigar'));
 }
 
-export function InventoryScreen(): ReactElement {
+interface Props {
+  /** Other features' ways to fill an empty humidor. */
+  waysIn: ReactNode;
+}
+
+export function InventoryScreen({ waysIn }: Props): ReactElement {
   const journal = useJournal();
-  const navigation = useStack();
-  const { colors } = useTheme();
-  const { attempt, toast } = useFeedback();
+  const { attempt } = useFeedback();
+  const inView = useInView();
+  const view = useInventoryView();
+  const { query, filter, savedId } = useStore(view);
   const sort = useSelect(state => state.flags.sort);
-  const reminded = useSelect(state => state.reminded);
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<Filter>('All');
-  const [lastReminded, setLastReminded] = useState(reminded);
   const { total, found, due } = useInventory(query);
   const shown = found[filter];
+  const addItem = useOpenItemForm();
 
-  function showAll(): void {
-    setQuery('');
-    setFilter('All');
-  }
-
-  // A search or chip left from before must not hide a reminder's items, or the first new one.
-  if (reminded !== lastReminded || (total === 0 && (query !== '' || filter !== 'All'))) {
-    setLastReminded(reminded);
-    showAll();
-  }
-  if (filter === 'Due' && due.size === 0) setFilter('All');
-
-  async function markAllChecked(): Promise<void> {
-    if (await attempt(journal.markChecked(shown.map(item => item.id)))) {
-      toast(`${countOf(shown.length, 'item')} marked checked`);
-    }
-  }
-
-  const addItem = useCallback(() => navigation.navigate('ItemForm', {}), [navigation]);
-  // Paper's button is costly to draw, and would be at each letter of a search.
-  const addButton = useMemo(
-    () => (
-      <FAB
-        icon="plus"
-        mode="flat"
-        accessibilityLabel="Add item"
-        color={colors.onPrimary}
-        onPress={addItem}
-        style={[styles.add, { backgroundColor: colors.primary }]}
-      />
-    ),
-    [addItem, colors],
-  );
+  const hidesSaved = savedId !== null && !shown.some(item => item.id === savedId);
+  useLayoutEffect(() => {
+    if (!inView) return;
+    if (hidesSaved || total === 0) view.setState({ query: '', filter: 'All' });
+    else if (filter === 'Due' && due.size === 0) view.setState({ filter: 'All' });
+  }, [view, inView, hidesSaved, total, filter, due]);
 
   if (total === 0) {
     return (
@@ -82,6 +62,7 @@ export function InventoryScreen(): ReactElement {
           message="Add your first box to follow it as it ages."
         >
           <Button label="Add item" icon="plus" onPress={addItem} />
+          {waysIn}
         </EmptyState>
       </Screen>
     );
@@ -92,35 +73,42 @@ export function InventoryScreen(): ReactElement {
       <TabTitle title="Inventory" subtitle={totals(shown, total)} />
       <View style={styles.controls}>
         <Row>
-          <SearchBox query={query} onChange={setQuery} />
+          <SearchBox query={query} onChange={typed => view.setState({ query: typed })} />
           <SortButton />
         </Row>
-        <FilterChips found={found} anyDue={due.size > 0} filter={filter} onChoose={setFilter} />
+        <FilterChips
+          found={found}
+          anyDue={due.size > 0}
+          filter={filter}
+          onChoose={chosen => view.setState({ filter: chosen })}
+        />
         {filter === 'Due' && shown.length > 0 && (
-          <TextButton label="Mark all checked" icon="check-all" onPress={markAllChecked} />
+          <TextButton
+            label="Mark all checked"
+            icon="check-all"
+            onPress={() => attempt(journal.markChecked(shown.map(idOf), { undoable: true }))}
+          />
         )}
       </View>
       {shown.length > 0 ? (
-        <ItemList items={shown} due={due} view={[query, filter, sort, reminded?.size].join()} />
+        <>
+          <ItemList items={shown} due={due} narrowing={[query, filter, sort].join()} />
+          <AddButton label="Add item" onPress={addItem} />
+        </>
       ) : (
         <EmptyState icon="magnify" title="No match" message="Nothing fits this search and filter.">
           <Button
             label="Show all items"
             kind="other"
-            onPress={() => {
-              showAll();
-              journal.clearReminded();
-            }}
+            onPress={() => view.setState(WHOLE_INVENTORY)}
           />
           <Button label="Add item" kind="quiet" onPress={addItem} />
         </EmptyState>
       )}
-      {shown.length > 0 && addButton}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { gap: 4, paddingHorizontal: EDGE, paddingBottom: 8 },
-  add: { position: 'absolute', right: EDGE, bottom: EDGE },
 });

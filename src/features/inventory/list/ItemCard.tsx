@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatHumidity } from '../../../shared/domain/humidity/range';
-import type { Item } from '../../../shared/domain/records/records';
+import type { Item } from '../../../shared/domain/records/item';
 import { brandAndLine, dotted } from '../../../shared/domain/text/format';
 import { makeStyles, useTheme } from '../../../shared/theme/theme';
 import { Badge, CHECK_DUE, DueBadge } from '../../../shared/ui/Badge';

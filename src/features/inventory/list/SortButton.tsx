@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useJournal, useSelect } from '../../../services/journal/context';
-import { SORTS, type Sort } from '../../../shared/domain/items/order';
+import { SORTS, type Sort } from '../../../shared/domain/records/settings';
 import { useTheme } from '../../../shared/theme/theme';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { IconButton } from '../../../shared/ui/IconButton';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useJournal, useToday } from '../../../services/journal/context';
-import { formatDay, formatNearDay } from '../../../shared/domain/days';
-import type { Day, TastingInput } from '../../../shared/domain/records/records';
+import { formatDay, formatNearDay, type Day } from '../../../shared/domain/days';
+import type { TastingInput } from '../../../shared/domain/records/drafts';
 import { EDGE, makeStyles, RADIUS, TOUCH, useTheme } from '../../../shared/theme/theme';
 import { DateInput } from '../../../shared/ui/form/DateInput';
 import { errorRemark, RemarkLine, type Remark } from '../../../shared/ui/form/FieldFrame';
@@ -22,19 +22,13 @@ export function DateChip({ form }: { form: Form<TastingInput> }): ReactElement {
   const journal = useJournal();
   const value = useWatch({ control: form.control, name: 'tastedOn' });
 
-  function change(day: Day): void {
-    // A cigar smoked on an earlier day has most likely been counted off already.
-    if (day < value && day < journal.today()) form.setValue('takeOne', false);
-    form.setValue('tastedOn', day, { shouldValidate: true });
-  }
-
   return (
     <View style={styles.place}>
       <DateInput
         label="Date"
         value={value}
         today={journal.today}
-        onChange={change}
+        onChange={day => form.setValue('tastedOn', day, { shouldValidate: true })}
         style={styles.chip}
       >
         <Icon name="calendar" size={16 * textScale} color={colors.text} />

@@ -1,17 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useIsGone, useItem, useJournal, useSelect } from '../../../services/journal/context';
+import { useItem, useJournal, useSelect } from '../../../services/journal/context';
 import { findTasting } from '../../../services/journal/state';
-import type { FormIdentity } from '../../../services/journal/tastingCommands';
 import { changedFields } from '../../../shared/collections';
-import { formatDay } from '../../../shared/domain/days';
-import { tastingForm } from '../../../shared/domain/items/itemForm';
-import type {
-  Item,
-  Stage,
-  Tasting,
-  TastingFields as Fields,
-} from '../../../shared/domain/records/records';
-import { useStack } from '../../../shared/navigation';
+import { tastingForm } from '../../../shared/domain/input/tastingForm';
+import type { Tasting, TastingFields } from '../../../shared/domain/records/entries';
+import type { Item, Stage } from '../../../shared/domain/records/item';
+import { brandAndLine, dotted, fullName } from '../../../shared/domain/text/format';
+import { useStack, type StackParams } from '../../../shared/navigation';
 import { useTheme } from '../../../shared/theme/theme';
 import { Button } from '../../../shared/ui/Button';
 import { Loading } from '../../../shared/ui/EmptyState';
@@ -20,113 +15,145 @@ import { RemarkLine } from '../../../shared/ui/form/FieldFrame';
 import { FormScroll } from '../../../shared/ui/form/FormScroll';
 import { LeaveGuard } from '../../../shared/ui/form/LeaveGuard';
 import { useCheckedForm } from '../../../shared/ui/form/useCheckedForm';
+import { useDraft } from '../../../shared/ui/form/useDraft';
 import { TopBar } from '../../../shared/ui/headers';
 import { IconButton } from '../../../shared/ui/IconButton';
+import { Row } from '../../../shared/ui/Row';
 import { Screen } from '../../../shared/ui/Screen';
-import { initialValues, previousTasting } from './initialValues';
-import { TakeOne } from './TakeOne';
+import { TextButton } from '../../../shared/ui/TextButton';
+import { initialValues } from './initialValues';
+import { TakeOne, takesOne } from './TakeOne';
 import { DateChip, DateRemark } from './TastingDate';
-import { TastingFields } from './TastingFields';
-import { useDraft } from './useDraft';
+import { TastingInputs } from './TastingInputs';
+import { useDeleteQuestion } from './useDeleteQuestion';
 
 interface Props {
-  identity: FormIdentity;
-  /** Makes the one offer that may follow a new tasting. */
-  onOffer: (item: Item, stages: Stage[]) => void;
+  params: StackParams['TastingForm'];
+  /** Makes the one offer that may follow a change to the item. */
+  onOffer: (itemId: string, stages: Stage[]) => void;
 }
 
-function OpenForm({ identity, item, onOffer }: Props & { item: Item }): ReactElement {
+/** `item` is undefined for a cigar that is not in the humidor. */
+function OpenForm({ params, item, onOffer }: Props & { item: Item | undefined }): ReactElement {
   const journal = useJournal();
   const navigation = useStack();
   const { narrow, crowded } = useTheme();
-  const { attempt, confirm } = useFeedback();
+  const { attempt } = useFeedback();
+  const askToDelete = useDeleteQuestion();
   const [{ edited, unchanged, start }] = useState(() =>
-    initialValues(journal.store.getState(), identity, journal.today()),
+    initialValues(journal.store.getState(), params, journal.today()),
   );
-  const previous = useSelect(state => previousTasting(state, identity));
-  const itemGone = useIsGone(item.id);
-  const deleted = useSelect(state => !!edited && !findTasting(state, item.id, edited.id));
+  const gone = useSelect(state =>
+    edited ? !findTasting(state, edited.itemId, edited.id) : !!item && !state.items.has(item.id),
+  );
   const saved = useRef(false);
-  const canTakeOne = !edited && item.quantity > 0;
+  const onHand = edited ? 0 : (item?.quantity ?? 0);
 
-  async function add(fields: Fields): Promise<void> {
-    const takeOne = canTakeOne && form.getValues('takeOne');
-    const stages = await journal.addTasting(identity, fields, takeOne);
-    if (canTakeOne && fields.tastedOn === journal.today()) journal.remember({ takeOne });
+  async function add(fields: TastingFields, { id: itemId }: Item): Promise<Stage[]> {
+    const input = form.getValues();
+    const takeOne = onHand > 0 && takesOne(input, journal.store.getState());
+    const stages = await journal.addTasting({ id: params.id, itemId }, fields, takeOne);
+    if (input.takeOne !== null && onHand > 0 && fields.tastedOn === journal.today()) {
+      journal.remember({ takeOne });
+    }
+    return stages;
+  }
+
+  async function write({ name, ...fields }: TastingFields & { name: string }): Promise<void> {
+    let stages: Stage[] = [];
+    if (edited) await journal.editTasting(params, changedFields<TastingFields>(edited, fields));
+    else if (item) stages = await add(fields, item);
+    else await journal.addTastingWithItem(params.id, name, fields);
+
     saved.current = true;
-    navigation.popTo('ItemDetail', { itemId: item.id });
-    onOffer(item, stages);
+    if (edited) navigation.goBack();
+    else if (item && !params.fromTimeline) navigation.popTo('ItemDetail', { itemId: item.id });
+    else navigation.popTo('Tabs', { screen: 'Timeline' });
+    if (item) onOffer(item.id, stages);
   }
 
-  async function edit(tasting: Tasting, fields: Fields): Promise<void> {
-    await journal.editTasting(identity, changedFields<Fields>(tasting, fields));
-    saved.current = true;
-    navigation.goBack();
-  }
-
-  async function remove({ id, tastedOn }: Tasting): Promise<void> {
-    const sure = await confirm({
-      title: 'Delete this tasting?',
-      message: `This deletes the ${formatDay(tastedOn)} tasting of ${item.name}. It can't be undone.`,
-      yes: 'Delete',
-    });
-    if (sure) await attempt(draft.finish(() => journal.deleteTasting(item.id, id)));
-  }
-
-  async function onSave(fields: Fields): Promise<boolean> {
-    return !!(await attempt(draft.finish(() => (edited ? edit(edited, fields) : add(fields)))));
+  async function remove(tasting: Tasting, owner: Item): Promise<void> {
+    const answer = await askToDelete(tasting, owner);
+    if (!answer) return;
+    const deleted = await attempt(
+      draft.finish(() => journal.deleteTasting(owner.id, tasting.id, answer.putBack)),
+    );
+    if (deleted) onOffer(owner.id, deleted.result);
   }
 
   const { form, save } = useCheckedForm({
     start,
-    schema: () => tastingForm(journal.today(), edited),
-    onSave,
+    schema: () => tastingForm(journal.today(), edited, { needsName: !item }),
+    onSave: async (fields): Promise<boolean> =>
+      !!(await attempt(draft.finish(() => write(fields)))),
   });
-  const draft = useDraft(identity, form, unchanged);
+  const draft = useDraft(form, {
+    unchanged,
+    keep: input => journal.keepDraft(params, input),
+    discard: () => journal.discardDraft(params.id),
+  });
 
   const date = <DateChip form={form} />;
   const dateFitsInBar = !(edited ? narrow : crowded);
   const footer = (
     <>
-      {draft.failing && (
-        <RemarkLine ink="warning" text="No draft could be kept. Save before you leave the app." />
-      )}
-      {canTakeOne && <TakeOne control={form.control} quantity={item.quantity} />}
-      <Button label="Save" onPress={save} />
+      {draft.warning && <RemarkLine {...draft.warning} />}
+      {onHand > 0 && <TakeOne control={form.control} quantity={onHand} />}
+      <Row>
+        <Button
+          label="Add notes"
+          kind="other"
+          icon="pencil-outline"
+          onPress={() => form.setFocus('notes')}
+        />
+        <Button label="Save" grow onPress={save} />
+      </Row>
     </>
   );
   return (
-    <Screen footer={footer}>
-      <TopBar exit="Cancel" title={edited ? 'Edit tasting' : 'New tasting'} subtitle={item.name}>
-        {edited && (
-          <IconButton label="Delete" icon="trash-can-outline" onPress={() => remove(edited)} />
+    <Screen isForm footer={footer}>
+      <TopBar
+        exit="Cancel"
+        title={edited ? 'Edit tasting' : 'New tasting'}
+        subtitle={item ? dotted(item.name, brandAndLine(item)) : 'Not in the humidor'}
+      >
+        {edited && item && (
+          <IconButton
+            label="Delete"
+            icon="trash-can-outline"
+            onPress={() => remove(edited, item)}
+          />
         )}
         {dateFitsInBar && date}
       </TopBar>
-      <DateRemark control={form.control} purchaseDate={item.purchaseDate} />
+      <DateRemark control={form.control} purchaseDate={item?.purchaseDate ?? null} />
       <FormScroll>
         {!dateFitsInBar && date}
-        <TastingFields control={form.control} previous={previous} />
+        {edited && item && (
+          <TextButton
+            label={`Open ${fullName(item)}`}
+            icon="archive-outline"
+            onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+          />
+        )}
+        <TastingInputs control={form.control} identity={params} />
       </FormScroll>
       <LeaveGuard
         control={form.control}
         unchanged={unchanged}
         saved={saved}
-        gone={itemGone || deleted}
-        onDiscard={async () =>
-          !!(await attempt(draft.finish(() => journal.discardDraft(identity.id))))
-        }
+        gone={gone}
+        onDiscard={draft.discard}
       />
     </Screen>
   );
 }
 
-export function TastingForm({ identity: asked, onOffer }: Props): ReactElement {
-  // A double tap opens the form once, and then hands it a second id.
-  const [identity] = useState(asked);
-  const item = useItem(identity.itemId);
-  const ready = useSelect(state => identity.tastingId === null || state.historyLoaded);
-  if (item && ready) return <OpenForm identity={identity} item={item} onOffer={onOffer} />;
+export function TastingForm(props: Props): ReactElement {
+  const { itemId, tastingId } = props.params;
+  const item = useItem(itemId);
+  const ready = useSelect(state => tastingId === null || state.historyLoaded);
+  if (ready) return <OpenForm {...props} item={item} />;
   return (
     <Screen>
       <TopBar exit="Cancel" />

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelect } from '../../../services/journal/context';
 import { formatDay } from '../../../shared/domain/days';
-import type { Tasting } from '../../../shared/domain/records/records';
+import type { Tasting } from '../../../shared/domain/records/entries';
 import { makeStyles } from '../../../shared/theme/theme';
 import { TagBadges } from '../../../shared/ui/Badge';
 import { Card } from '../../../shared/ui/Card';
@@ -24,7 +24,7 @@ export const TimelineRow = memo(({ tasting, onOpen }: Props): ReactElement => {
   return (
     <Card
       label={spoken(name, formatDay(tastedOn), rating && starsLabel(rating), ...flavorTags)}
-      onPress={() => onOpen(itemId, id)}
+      onPress={() => onOpen({ itemId, tastingId: id })}
       style={styles.card}
     >
       <View style={styles.day}>

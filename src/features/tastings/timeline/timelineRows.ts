@@ -1,7 +1,7 @@
-import { groupBy } from '../../../shared/collections';
-import { yearOf } from '../../../shared/domain/days';
-import { compare, newestTastingFirst } from '../../../shared/domain/items/order';
-import type { ByItem, Day, Tasting } from '../../../shared/domain/records/records';
+import { compare, groupBy } from '../../../shared/collections';
+import { yearOf, type Day } from '../../../shared/domain/days';
+import { newestTastingFirst, type Tasting } from '../../../shared/domain/records/entries';
+import type { ByItem } from '../../../shared/domain/records/records';
 
 export interface TimelineHeading {
   id: string;

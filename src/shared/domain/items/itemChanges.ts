@@ -1,29 +1,32 @@
 import { changedFields } from '../../collections';
-import type { Change } from '../records/changes';
+import type { Instant } from '../days';
+import type { Change, ItemPatch, Stamp } from '../records/changes';
+import type { Reading } from '../records/entries';
+import type { Item, ItemFields } from '../records/item';
 import { MAX_QUANTITY } from '../records/limits';
-import type { Instant, Item, ItemFields, Reading } from '../records/records';
 
-/** What a write needs from outside the rules: the time, and an identity for a new entry. */
-export interface Stamp {
-  now: Instant;
-  entryOrder: number;
-  readingId: string;
+export type NewItem = ItemFields & { id: string };
+
+function newReading(itemId: string, pct: number, stamp: Stamp): Reading {
+  return { ...stamp.newEntry(), itemId, pct, recordedAt: stamp.now };
 }
 
-function addReading(itemId: string, pct: number, stamp: Stamp): Change {
-  const { readingId: id, entryOrder, now: recordedAt } = stamp;
-  return { kind: 'addReadings', readings: [{ id, itemId, entryOrder, pct, recordedAt }] };
+export function updateItems(patches: readonly ItemPatch[], now: Instant): Change[] {
+  if (patches.length === 0) return [];
+  return [{ kind: 'updateItems', patches: patches.map(patch => ({ ...patch, updatedAt: now })) }];
 }
 
-function update(item: Item, patch: Partial<Item>, now: Instant): Change {
-  return { kind: 'updateItems', ids: [item.id], patch: { ...patch, updatedAt: now } };
-}
-
-export function addItem(id: string, fields: ItemFields, stamp: Stamp): Change[] {
+/** Each item that comes with a humidity gets its first reading. */
+export function addItems(added: readonly NewItem[], stamp: Stamp): Change[] {
   const { now } = stamp;
   const times = { stageChangedAt: now, lastCheckedAt: null, createdAt: now, updatedAt: now };
-  const added: Change = { kind: 'addItems', items: [{ ...fields, ...times, id }] };
-  return fields.humidityPct === null ? [added] : [added, addReading(id, fields.humidityPct, stamp)];
+  const changes: Change[] = [
+    { kind: 'addItems', items: added.map(item => ({ ...item, ...times })) },
+  ];
+  const readings = added.flatMap(({ id, humidityPct }) =>
+    humidityPct === null ? [] : newReading(id, humidityPct, stamp),
+  );
+  return readings.length > 0 ? [...changes, { kind: 'addReadings', readings }] : changes;
 }
 
 /** Applies only what differs. A blank humidity leaves the readings; a new one adds a reading. */
@@ -32,10 +35,15 @@ export function editItem(item: Item, fields: Partial<ItemFields>, stamp: Stamp):
   const patch = changedFields<Item>(item, { ...fields, humidityPct });
   if (Object.keys(patch).length === 0) return [];
   if (patch.stage) patch.stageChangedAt = stamp.now;
-  const updated = update(item, patch, stamp.now);
-  return typeof patch.humidityPct === 'number'
-    ? [updated, addReading(item.id, patch.humidityPct, stamp)]
-    : [updated];
+  return updateWithReading({ ...patch, id: item.id }, stamp);
+}
+
+/** Updates the item, and adds a reading if the patch sets its humidity. */
+export function updateWithReading(patch: ItemPatch, stamp: Stamp): Change[] {
+  const changes = updateItems([patch], stamp.now);
+  if (typeof patch.humidityPct !== 'number') return changes;
+  const readings = [newReading(patch.id, patch.humidityPct, stamp)];
+  return [...changes, { kind: 'addReadings', readings }];
 }
 
 export function stepQuantity(item: Item, step: number, stamp: Stamp): Change[] {
@@ -43,22 +51,12 @@ export function stepQuantity(item: Item, step: number, stamp: Stamp): Change[] {
   return editItem(item, { quantity }, stamp);
 }
 
-export function logHumidity(item: Item, pct: number, stamp: Stamp): Change[] {
-  return [update(item, { humidityPct: pct }, stamp.now), addReading(item.id, pct, stamp)];
-}
-
-export function deleteReading(
-  item: Item,
-  newestFirst: readonly Reading[],
-  id: string,
-  now: Instant,
-): Change[] {
-  const humidityPct = newestFirst.find(reading => reading.id !== id)?.pct ?? null;
-  return [{ kind: 'deleteReading', id, itemId: item.id }, update(item, { humidityPct }, now)];
-}
-
 export function markChecked(items: readonly Item[], now: Instant): Change[] {
-  const ids = items.filter(item => item.stage === 'Aging').map(item => item.id);
-  if (ids.length === 0) return [];
-  return [{ kind: 'updateItems', ids, patch: { lastCheckedAt: now, updatedAt: now } }];
+  const aging = items.filter(item => item.stage === 'Aging');
+  // A stage change dated by a wrong clock would otherwise go on putting the next check off.
+  const ahead = aging.filter(item => item.stageChangedAt > now);
+  return [
+    aging.map(({ id }) => ({ id, lastCheckedAt: now })),
+    ahead.map(({ id }) => ({ id, stageChangedAt: now })),
+  ].flatMap(patches => updateItems(patches, now));
 }

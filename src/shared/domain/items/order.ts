@@ -1,14 +1,7 @@
-import { oncePer } from '../../collections';
-import type { ById, Entry, Item, Tasting } from '../records/records';
+import { compare, oncePer, type ById } from '../../collections';
+import type { Item } from '../records/item';
+import type { Sort } from '../records/settings';
 import { fold, withoutPunctuation } from '../text/fold';
-
-export const SORTS = ['name', 'purchaseDate', 'productionYear'] as const;
-export type Sort = (typeof SORTS)[number];
-
-export function compare<T extends string | number>(a: T, b: T): number {
-  if (a === b) return 0;
-  return a < b ? -1 : 1;
-}
 
 const WORD_BREAK = /[-–—.,:/_]/g;
 
@@ -45,12 +38,4 @@ export function sortItems(items: ById<Item>, sort: Sort): readonly Item[] {
     if (a === null || b === null) return Number(a === null) - Number(b === null);
     return direction * compare(a, b);
   });
-}
-
-export function lastEnteredFirst(a: Entry, b: Entry): number {
-  return b.entryOrder - a.entryOrder;
-}
-
-export function newestTastingFirst(a: Tasting, b: Tasting): number {
-  return compare(b.tastedOn, a.tastedOn) || lastEnteredFirst(a, b);
 }

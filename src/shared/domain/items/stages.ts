@@ -1,7 +1,12 @@
-import { STAGES, type Item, type Stage } from '../records/records';
+import { STAGES, type Item, type Stage } from '../records/item';
 
 export function movesBackward(from: Stage, to: Stage): boolean {
   return STAGES.indexOf(to) < STAGES.indexOf(from);
+}
+
+/** Whether the item has a cigar to smoke. A Finished one has none, whatever its count says. */
+export function isOnHand({ stage, quantity }: Item): boolean {
+  return stage !== 'Finished' && quantity > 0;
 }
 
 /** The stages to offer, in one question, after an item's count changed or it was tasted. */
@@ -10,6 +15,8 @@ export function stagesToOffer(before: Item, after: Item, tasted: boolean): Stage
   if (before.quantity > 0 && after.quantity === 0 && after.stage !== 'Finished') {
     offer.push('Finished');
   }
-  if (tasted && after.stage === 'Aging') offer.push('Opened');
+  const staysFinished = before.stage === 'Finished' && after.stage === 'Finished';
+  const refilled = staysFinished && before.quantity === 0 && after.quantity > 0;
+  if (refilled || (tasted && after.stage === 'Aging')) offer.push('Opened');
   return offer;
 }

@@ -20,8 +20,10 @@ export type FlavorTag = FlavorCategory['tags'][number];
 export const FLAVOR_TAGS: readonly FlavorTag[] = FLAVOR_CATEGORIES.flatMap(({ tags }) => tags);
 
 /** Tags are a set. Every record holds them once each, in the picker's order. */
-export function inTagOrder(tags: readonly string[]): FlavorTag[] {
-  return FLAVOR_TAGS.filter(tag => tags.includes(tag));
+export function inTagOrder(tags: readonly FlavorTag[]): FlavorTag[] {
+  return tags
+    .filter((tag, index) => tags.indexOf(tag) === index)
+    .sort((a, b) => FLAVOR_TAGS.indexOf(a) - FLAVOR_TAGS.indexOf(b));
 }
 
 export type TagCounts = ReadonlyMap<FlavorTag, number>;

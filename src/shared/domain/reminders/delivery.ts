@@ -1,7 +1,7 @@
-import { ONE_DAY } from '../days';
-import type { Instant } from '../records/records';
-import { isDue, waitingSince } from './due';
-import { MOST_PENDING, planReminders, type PlanInput, type ReminderPlan } from './plan';
+import type { ById } from '../../collections';
+import { ONE_DAY, type Instant } from '../days';
+import { NOTHING_PENDING, type ScheduledReminder } from '../records/reminder';
+import { isDue, type ReminderState } from './due';
 
 /**
  * Notifications held back for longer, as after a force stop, would come in a flood and meanwhile
@@ -9,28 +9,43 @@ import { MOST_PENDING, planReminders, type PlanInput, type ReminderPlan } from '
  */
 const MOST_LATE = ONE_DAY;
 
+/** What the phone says of the app's notifications. */
+export interface PhoneNotifications {
+  pending: ReadonlySet<string>;
+  showing: ReadonlySet<string>;
+  permitted: boolean;
+}
+
 /**
- * A dozing phone delivers late. A notification that is past its time and still `pending` is left
- * to come, and takes up room, as long as one of its items is due. For the others it never counted.
+ * Brings the rows up to date with the notifications whose time has passed. One that was delivered
+ * becomes its items' announcement. One that a dozing phone still holds stays pending while its item
+ * is due. Any other has announced nothing.
  */
-export function planAroundLate(
-  { items, settings, reminders: stored }: PlanInput,
-  pending: ReadonlySet<string>,
+export function recordDeliveries(
+  state: ReminderState,
+  { pending, showing, permitted }: PhoneNotifications,
   now: Instant,
-): ReminderPlan & { late: ReadonlySet<string> } {
-  const late = new Set<string>();
-  const reminders = new Map(stored);
-  for (const row of stored.values()) {
-    if (row.fireAt > now || !pending.has(row.notificationId)) continue;
-    const item = items.get(row.itemId);
-    const stillDue = item && row.since === waitingSince(item) && isDue(item, settings, now);
-    if (stillDue && now - row.fireAt <= MOST_LATE) {
-      late.add(row.notificationId);
-    } else if (row.announcedBy) {
-      reminders.set(row.itemId, { ...row, notificationId: row.announcedBy });
-    } else {
-      reminders.delete(row.itemId);
-    }
+): ById<ScheduledReminder> {
+  const rows = new Map(state.reminders);
+  for (const row of state.reminders.values()) {
+    const { itemId, notificationId, fireAt } = row;
+    if (notificationId === null || fireAt === null || fireAt > now) continue;
+    const item = state.items.get(itemId);
+    const held = pending.has(notificationId);
+    if (held && item && isDue(item, state, now) && now - fireAt <= MOST_LATE) continue;
+    const delivered = showing.has(notificationId) || (permitted && !held);
+    const announced = delivered && { announcedBy: notificationId, announcedAt: fireAt };
+    rows.set(itemId, { ...row, ...NOTHING_PENDING, ...announced });
   }
-  return { ...planReminders({ items, settings, reminders }, now, MOST_PENDING - late.size), late };
+  return rows;
+}
+
+/** The notifications that still have something to say: those of which an item is due. */
+export function stillToShow(state: ReminderState, now: Instant): Set<string | null> {
+  const ids = new Set<string | null>();
+  for (const { itemId, announcedBy, notificationId } of state.reminders.values()) {
+    const item = state.items.get(itemId);
+    if (item && isDue(item, state, now)) ids.add(announcedBy).add(notificationId);
+  }
+  return ids;
 }

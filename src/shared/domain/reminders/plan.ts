@@ -1,150 +1,114 @@
-import { groupBy } from '../../collections';
-import { dayOf, MINUTE, timeBetween } from '../days';
-import { compare } from '../items/order';
-import type { ById, Instant, Item, ScheduledReminder, Settings } from '../records/records';
-import { countOf } from '../text/format';
-import { dueAt, waitingSince } from './due';
+import { groupBy, type ById } from '../../collections';
+import { dayOf, MINUTE, ONE_DAY, type Instant } from '../days';
+import { itemsByName } from '../items/order';
+import type { Item } from '../records/item';
+import { NOTHING_PENDING, type ScheduledReminder } from '../records/reminder';
+import { recordDeliveries, stillToShow, type PhoneNotifications } from './delivery';
+import { announcedAt, dueAt, intervalAfter, isFromWrongClock, type ReminderState } from './due';
+import { ownNotification, sharedNotification, type PlannedNotification } from './notification';
 
 /** Android holds 50 pending notifications for an app, and iOS 64. */
-export const MOST_PENDING = 50;
+const MOST_PENDING = 50;
 const MOST_APART_IN_A_DAY = 3;
-
-interface PlannedNotification {
-  notificationId: string;
-  /** Null when several items share it. */
-  itemId: string | null;
-  fireAt: Instant;
-  title: string;
-  body: string;
-}
 
 export interface ReminderPlan {
   /** What the phone should have pending, soonest first. */
   notifications: PlannedNotification[];
-  /** A row for each item in those, and for each item that was already announced. */
+  /** The ids of pending notifications that are past their time, and are left to come. */
+  late: ReadonlySet<string>;
+  /** The ids of the delivered notifications that should stay. */
+  toShow: ReadonlySet<string | null>;
+  /** A row for each item that has one pending, and for each item that was ever announced. */
   rows: ById<ScheduledReminder>;
 }
 
-export interface PlanInput {
-  items: ById<Item>;
-  settings: Settings;
-  reminders: ById<ScheduledReminder>;
-}
-
-/** One item's wish to be announced, before grouping and the cap. */
-interface WantedReminder {
+/** When one item should next be announced, before grouping and the cap. */
+interface NextTime {
   item: Item;
-  dueAt: Instant;
   at: Instant;
-  overdue: boolean;
-  announcedBy: string | null;
+  /** The time of the notification that the item has pending. */
+  pendingAt: Instant | null;
 }
 
-interface Batch {
-  notificationId: string;
+/** The items of one notification. */
+interface Group {
+  members: NextTime[];
   fireAt: Instant;
-  wanted: WantedReminder[];
+  overdue: boolean;
 }
 
-function timing(
-  due: Instant,
-  row: ScheduledReminder | undefined,
-  announced: boolean,
-  now: Instant,
-): Pick<WantedReminder, 'at' | 'overdue'> | null {
-  const waiting = row && row.fireAt > now;
-  if (due >= now + MINUTE) return { at: due, overdue: false };
-  if (waiting && (row.overdue || row.dueAt === due))
-    return { at: row.fireAt, overdue: row.overdue };
-  return announced ? null : { at: now + MINUTE, overdue: true };
-}
-
-/** An id names one firing, so that opening an old notification cannot count as a new check. */
-function batches(wanted: readonly WantedReminder[]): Batch[] {
-  const days = groupBy(wanted, each => `${each.overdue ? 'overdue' : 'due'}-${dayOf(each.at)}`);
-  return [...days].flatMap(([day, sameDay]) => {
-    const shared = sameDay.length > MOST_APART_IN_A_DAY;
-    return (shared ? [sameDay] : sameDay.map(each => [each])).map(group => {
-      const fireAt = group.reduce((last, each) => Math.max(last, each.at), -Infinity);
-      return {
-        notificationId: `${shared ? day : group[0].item.id}@${fireAt}`,
-        fireAt,
-        wanted: group,
-      };
+function groupByDay(times: readonly NextTime[], overdue: boolean): Group[] {
+  return [...groupBy(times, ({ at }) => dayOf(at)).values()]
+    .flatMap(day => (day.length > MOST_APART_IN_A_DAY ? [day] : day.map(time => [time])))
+    .map(members => {
+      const fireAt = members.reduce((last, { at }) => Math.max(last, at), -Infinity);
+      return { members, fireAt, overdue };
     });
-  });
 }
 
-function notificationFor({ notificationId, fireAt, wanted }: Batch): PlannedNotification {
-  if (wanted.length > 1) {
-    const title = `${countOf(wanted.length, 'cigar')} are due for a check`;
-    return { notificationId, itemId: null, fireAt, title, body: 'Open to see which ones.' };
+function groupsFor(items: readonly Item[], state: ReminderState, now: Instant): Group[] {
+  const soon = now + MINUTE;
+  const ahead: NextTime[] = [];
+  const passed = new Map<Item, NextTime>();
+
+  for (const item of items) {
+    const due = dueAt(item, state.settings, now);
+    if (due === null) continue;
+    const announced = announcedAt(item, due, state.reminders, now);
+    const at = announced === null ? due : intervalAfter(announced, state.settings);
+    const { fireAt: pendingAt = null, overdue = false } = state.reminders.get(item.id) ?? {};
+    // Its own time may have passed while it waits for the last item of a shared notification.
+    const waiting = pendingAt !== null && !overdue && pendingAt - at < ONE_DAY;
+    const keptTime = overdue && pendingAt !== null ? Math.min(pendingAt, soon) : soon;
+    if (at >= soon || waiting) ahead.push({ item, at, pendingAt });
+    else passed.set(item, { item, at: keptTime, pendingAt });
   }
-  const [{ item }] = wanted;
-  const body = item.purchaseDate
-    ? `Due for a check. ${timeBetween(item.purchaseDate, dayOf(fireAt))} in the humidor.`
-    : 'Due for a check.';
-  return { notificationId, itemId: item.id, fireAt, title: item.name, body };
+
+  const inTime: Group[] = [];
+  for (const group of groupByDay(ahead, false)) {
+    const scheduled = group.members.every(({ pendingAt }) => pendingAt === group.fireAt);
+    if (scheduled || group.fireAt >= soon) inTime.push(group);
+    else for (const member of group.members) passed.set(member.item, { ...member, at: soon });
+  }
+  const overdue = items.flatMap(item => passed.get(item) ?? []);
+  return [...groupByDay(overdue, true), ...inTime].sort((a, b) => a.fireAt - b.fireAt);
 }
 
 /** Planning again from a plan's own rows gives the same plan. */
 export function planReminders(
-  { items, settings, reminders }: PlanInput,
+  stored: ReminderState,
+  phone: PhoneNotifications,
   now: Instant,
-  room: number = MOST_PENDING,
 ): ReminderPlan {
+  const reminders = recordDeliveries(stored, phone, now);
   const rows = new Map<string, ScheduledReminder>();
-  const wanted: WantedReminder[] = [];
-
-  for (const item of items.values()) {
-    if (item.stage !== 'Aging') continue;
-    const stored = reminders.get(item.id);
-    const row = stored?.since === waitingSince(item) ? stored : undefined;
-    const announcedBy = row && row.fireAt <= now ? row.notificationId : (row?.announcedBy ?? null);
-    if (row && announcedBy) {
-      // Stands unless the item is scheduled again below.
-      rows.set(item.id, { ...row, notificationId: announcedBy, fireAt: Math.min(row.fireAt, now) });
+  const late = new Set<string>();
+  for (const row of reminders.values()) {
+    if (row.notificationId !== null && row.fireAt !== null && row.fireAt <= now) {
+      late.add(row.notificationId);
+      rows.set(row.itemId, row);
+    } else if (row.announcedAt !== null && !isFromWrongClock(row.announcedAt, now)) {
+      rows.set(row.itemId, { ...row, ...NOTHING_PENDING });
     }
-    const due = dueAt(item, settings);
-    if (due === null) continue;
-    const when = timing(due, row, announcedBy !== null, now);
-    if (when) wanted.push({ item, dueAt: due, announcedBy, at: when.at, overdue: when.overdue });
   }
 
-  const notifications = batches(wanted)
-    .sort((a, b) => a.fireAt - b.fireAt || compare(a.notificationId, b.notificationId))
-    .slice(0, room)
-    .map(batch => {
-      const notification = notificationFor(batch);
-      const wording = `${notification.title}\n${notification.body}`;
-      for (const each of batch.wanted) {
-        rows.set(each.item.id, {
-          itemId: each.item.id,
-          notificationId: batch.notificationId,
-          fireAt: batch.fireAt,
-          since: waitingSince(each.item),
-          dueAt: each.dueAt,
-          overdue: each.overdue,
-          wording,
-          announcedBy: each.announcedBy,
-        });
+  const notLate = itemsByName(stored.items).filter(({ id }) => !rows.get(id)?.notificationId);
+  const notifications = groupsFor(notLate, { ...stored, reminders }, now)
+    .slice(0, MOST_PENDING - late.size)
+    .map(({ members, fireAt, overdue }) => {
+      const items = members.map(({ item }) => item);
+      const notification =
+        items.length > 1
+          ? sharedNotification(items, fireAt, overdue)
+          : ownNotification(items[0], fireAt);
+      const { notificationId, title, body } = notification;
+      const pending = { notificationId, fireAt, overdue, wording: `${title}\n${body}` };
+      for (const { id: itemId } of items) {
+        const { announcedBy = null, announcedAt: at = null } = rows.get(itemId) ?? {};
+        rows.set(itemId, { itemId, announcedBy, announcedAt: at, ...pending });
       }
       return notification;
     });
 
-  return { notifications, rows };
-}
-
-/** The items that a notification told of and that have not been checked since. */
-export function itemsAnnouncedBy(
-  { items, reminders }: Omit<PlanInput, 'settings'>,
-  notificationId: string,
-): Item[] {
-  return [...items.values()].filter(item => {
-    const row = reminders.get(item.id);
-    return (
-      row?.since === waitingSince(item) &&
-      (row.notificationId === notificationId || row.announcedBy === notificationId)
-    );
-  });
+  return { notifications, late, rows, toShow: stillToShow({ ...stored, reminders: rows }, now) };
 }

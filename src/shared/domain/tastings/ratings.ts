@@ -1,4 +1,4 @@
-import type { Tasting } from '../records/records';
+import type { Tasting } from '../records/entries';
 
 export interface RatingTotal {
   sum: number;

@@ -1,4 +1,6 @@
-import type { Item, Strength } from '../records/records';
+import type { Item } from '../records/item';
+import type { Strength } from '../records/limits';
+import { storableText } from './clean';
 
 export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -34,4 +36,20 @@ export function strengthLabel(strength: Strength): string {
 export function formatAverage(average: number): string {
   // toFixed alone would show 4.35 as 4.3.
   return (Math.round(average * 10) / 10).toFixed(1);
+}
+
+/** The text, or its start and an ellipsis if it is longer than `most`. */
+export function startOf(text: string, most: number): string {
+  return text.length > most ? `${storableText(text.slice(0, most))}…` : text;
+}
+
+/** "3 of 412 tastings", or "412 tastings" when the part is the whole. */
+export function partOf(part: number, whole: number, noun: string): string {
+  return `${part < whole ? `${formatCount(part)} of ` : ''}${countOf(whole, noun)}`;
+}
+
+/** "Robusto (Tres Lomas · Añejado)", which tells two boxes of one name apart. */
+export function fullName(item: Item): string {
+  const maker = brandAndLine(item);
+  return maker ? `${item.name} (${maker})` : item.name;
 }

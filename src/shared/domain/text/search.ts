@@ -1,5 +1,5 @@
 import { oncePer, oncePerValue } from '../../collections';
-import type { Item } from '../records/records';
+import type { Item } from '../records/item';
 import { fold, withoutPunctuation } from './fold';
 
 /** Folded text, one field a line. */

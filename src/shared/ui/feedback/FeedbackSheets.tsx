@@ -5,6 +5,7 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { useFeedbackState } from './feedback';
 import { Sheet } from './Sheet';
+import { ToastTimer } from './Toast';
 
 function QuestionSheet(): ReactElement | null {
   const question = useFeedbackState(state => state.questions.at(0));
@@ -46,6 +47,7 @@ export function FeedbackSheets(): ReactElement {
     <>
       <QuestionSheet />
       <ProgressSheet />
+      <ToastTimer />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EDGE, makeStyles } from '../../theme/theme';
@@ -16,11 +16,14 @@ export function Sheet({ title, onClose, children }: OverlayProps): ReactElement 
   const heading = useRef<NativeText>(null);
   useShieldOnChange();
 
+  const close = useEffectEvent(() => onClose?.());
   useLayoutEffect(() => {
-    const count = (step: number): void =>
-      store.setState(({ openSheets }) => ({ openSheets: openSheets + step }));
-    count(1);
-    return () => count(-1);
+    const sheet = { close };
+    store.setState(({ openSheets }) => ({ openSheets: [...openSheets, sheet] }));
+    return () =>
+      store.setState(({ openSheets }) => ({
+        openSheets: openSheets.filter(open => open !== sheet),
+      }));
   }, [store]);
 
   return (

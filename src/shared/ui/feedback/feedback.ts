@@ -1,12 +1,22 @@
 import { createContext, useContext } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
+import { ExpectedError, reportError } from '../../errors';
 import { yieldToScreen, type OnProgress } from '../../tasks';
+import { announce } from '../announce';
 import type { ButtonKind } from '../Button';
 import type { IconName } from '../Icon';
 
-const TOAST_TIME = 4000;
-const NOT_SAVED = "Couldn't save";
+export interface ToastAction {
+  label: string;
+  run(): unknown;
+}
+
+export interface ToastContent {
+  message: string;
+  failed: boolean;
+  action?: ToastAction;
+}
 
 export interface Choice<T> {
   label: string;
@@ -32,8 +42,9 @@ export interface FeedbackState {
   /** The first one is showing. */
   questions: (Question<unknown> & { answer(value?: unknown): void })[];
   progress: { title: string; percent: number | null } | null;
-  toast: { message: string; failed: boolean } | null;
-  openSheets: number;
+  toast: ToastContent | null;
+  /** The last one is on top. Closing one that must stay does nothing. */
+  openSheets: readonly { close(): void }[];
 }
 
 /** The ways in which the app answers the collector. */
@@ -44,9 +55,14 @@ export interface Feedback {
   ask<T>(question: Question<T>): Promise<T | undefined>;
   confirm(confirmation: Confirmation): Promise<boolean>;
   tell(title: string, message: string): Promise<void>;
-  toast(message: string): void;
-  /** Waits for a write. If it fails, says so and answers null. */
-  attempt<T>(write: Promise<T>): Promise<{ result: T } | null>;
+  toast(message: string, action?: ToastAction): void;
+  dismissToast(): void;
+  /** Waits for a write. If it fails, reports the cause, shows `failure` and answers null. */
+  attempt<T>(
+    write: Promise<T>,
+    failure?: string,
+    retry?: ToastAction,
+  ): Promise<{ result: T } | null>;
   /** Holds the screen behind a progress bar while `job` runs. */
   showProgress<T>(title: string, job: (onProgress: OnProgress) => Promise<T>): Promise<T>;
 }
@@ -56,21 +72,22 @@ export function createFeedback(haptic: () => void): Feedback {
     questions: [],
     progress: null,
     toast: null,
-    openSheets: 0,
+    openSheets: [],
   }));
-  let toastTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function showToast(message: string, failed: boolean): void {
-    store.setState({ toast: { message, failed } });
-    AccessibilityInfo.announceForAccessibility(message);
-    clearTimeout(toastTimer);
-    toastTimer = setTimeout(() => store.setState({ toast: null }), TOAST_TIME);
+  function showToast(toast: ToastContent): void {
+    store.setState({ toast });
+    announce(toast.message);
+  }
+
+  function dismissToast(): void {
+    if (store.getState().toast) store.setState({ toast: null });
   }
 
   function ask<T>(question: Question<T>): Promise<T | undefined> {
     return new Promise(resolve => {
       const waiting = store.getState().questions;
-      // A double tap asks twice.
+      // Quick taps on a stepper or a switch can each bring the same question.
       if (waiting.some(({ title }) => title === question.title)) return resolve(undefined);
       const asked = {
         ...question,
@@ -94,15 +111,19 @@ export function createFeedback(haptic: () => void): Feedback {
       return (await ask({ ...words, choices })) ?? false;
     },
     tell: (title, message) => ask({ title, message, choices: [{ label: 'OK', kind: 'main' }] }),
-    toast: message => showToast(message, false),
+    toast: (message, action) => showToast({ message, failed: false, action }),
+    dismissToast,
 
-    async attempt(write) {
+    async attempt(write, failure = "Couldn't save", retry) {
       try {
         const result = await write;
-        if (store.getState().toast?.failed) store.setState({ toast: null });
+        if (store.getState().toast?.failed) dismissToast();
         return { result };
-      } catch {
-        showToast(NOT_SAVED, true);
+      } catch (error) {
+        reportError('saving', error);
+        const message =
+          error instanceof ExpectedError ? failure : `Something went wrong in Slowleaf. ${failure}`;
+        showToast({ message, failed: true, action: retry });
         return null;
       }
     },

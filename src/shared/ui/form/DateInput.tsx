@@ -1,8 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { dayOf, FIRST_DAY, formatDay, localNoon } from '../../domain/days';
-import type { Day } from '../../domain/records/records';
+import { dayOf, FIRST_DAY, formatDay, localNoon, type Day } from '../../domain/days';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { useFeedback } from '../feedback/feedback';

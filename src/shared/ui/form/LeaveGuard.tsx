@@ -16,7 +16,7 @@ interface Props<Input extends FieldValues> {
   /** The form's record was deleted, which closes it. */
   gone: boolean;
   /** Answers whether the form may close. */
-  onDiscard?: () => Promise<boolean>;
+  onDiscard: () => Promise<boolean>;
 }
 
 /** Asks before any way out of a changed form. A component, so that typing redraws only this. */
@@ -25,7 +25,7 @@ export function LeaveGuard<Input extends FieldValues>({
   unchanged,
   saved,
   gone,
-  onDiscard = async () => true,
+  onDiscard,
 }: Props<Input>): null {
   const navigation = useStack();
   const { confirm } = useFeedback();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
-import { STRENGTHS, type Strength } from '../../domain/records/records';
+import { STRENGTHS, type Strength } from '../../domain/records/limits';
 import { strengthLabel } from '../../domain/text/format';
 import { Segmented } from '../Segmented';
 import { FormSection } from './FormSection';

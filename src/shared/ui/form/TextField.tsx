@@ -4,8 +4,12 @@ import type { TextInput, TextInputProps } from 'react-native';
 import { makeStyles } from '../../theme/theme';
 import { errorRemark, FieldFrame, valueBox, type Remark } from './FieldFrame';
 import { useReveal } from './FormScroll';
+import { SELECT_ON_FOCUS } from './selectOnFocus';
 import { TextBox } from './TextBox';
 import type { FormControl } from './useCheckedForm';
+
+/** Autocorrect would rewrite Spanish names. */
+export const NAME_KEYBOARD = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 interface Props<Input extends FieldValues> extends Omit<TextInputProps, 'onFocus'> {
   control: FormControl<Input>;
@@ -14,6 +18,8 @@ interface Props<Input extends FieldValues> extends Omit<TextInputProps, 'onFocus
   /** What to say under the field while it has no error. */
   hint?: (value: string) => Remark | undefined;
   onFocus?: () => void;
+  /** Whether typing should replace this value instead of adding to it. */
+  replaceable?: (value: string) => boolean;
 }
 
 export function TextField<Input extends FieldValues>({
@@ -22,6 +28,7 @@ export function TextField<Input extends FieldValues>({
   label,
   hint,
   onFocus,
+  replaceable,
   style,
   ...props
 }: Props<Input>): ReactElement {
@@ -31,6 +38,7 @@ export function TextField<Input extends FieldValues>({
   const [focused, setFocused] = useState(false);
   const reveal = useReveal();
   const remarkId = useId();
+  const selecting = replaceable?.(field.value) ? SELECT_ON_FOCUS : {};
   const remark = errorRemark(fieldState.error?.message) ?? hint?.(field.value);
 
   useEffect(() => {
@@ -55,6 +63,7 @@ export function TextField<Input extends FieldValues>({
     >
       <TextBox
         {...props}
+        {...selecting}
         ref={input}
         aria-label={label}
         aria-invalid={fieldState.invalid}
@@ -62,7 +71,8 @@ export function TextField<Input extends FieldValues>({
         accessibilityHint={remark?.text}
         value={field.value}
         onChangeText={field.onChange}
-        onFocus={() => {
+        onFocus={event => {
+          selecting.onFocus?.(event);
           setFocused(true);
           onFocus?.();
         }}

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef } from 'react';
 import {
   useForm,
@@ -7,37 +7,38 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import type * as z from 'zod';
+import * as v from 'valibot';
 
 /** Fields read and write what is typed, and need not know what it becomes. */
 export type FormControl<Input extends FieldValues> = Control<Input, unknown, unknown>;
 export type Form<Input extends FieldValues> = UseFormReturn<Input, unknown, unknown>;
 
-interface Options<Input, Fields> {
+interface Options<Input, Fields, Next> {
   start: Input;
   /** Asked for at each check, since its limits depend on today's date. */
-  schema: () => z.ZodType<Fields, unknown>;
-  /** Answers whether the record was saved. */
-  onSave: (fields: Fields) => Promise<boolean>;
+  schema: () => v.GenericSchema<unknown, Fields>;
+  /** Answers whether the record was saved. `next` is what `save` was given. */
+  onSave: (fields: Fields, next?: Next) => Promise<boolean>;
 }
 
 /** A form that saves once: taps on Save during or after a successful save are ignored. */
-export function useCheckedForm<Input extends FieldValues, Fields>({
+export function useCheckedForm<Input extends FieldValues, Fields, Next = never>({
   start,
   schema,
   onSave,
-}: Options<Input, Fields>): { form: Form<Input>; save: () => Promise<void> } {
+}: Options<Input, Fields, Next>): { form: Form<Input>; save: (next?: Next) => Promise<void> } {
   const form = useForm<Input, unknown, unknown>({
     defaultValues: start as DefaultValues<Input>,
-    resolver: (...args) => zodResolver(schema() as z.ZodType<Fields, Input>)(...args),
+    resolver: (...args) => valibotResolver(schema() as v.GenericSchema<Input, Fields>)(...args),
   });
   const taken = useRef(false);
 
-  const save = form.handleSubmit(async fields => {
-    if (taken.current) return;
-    taken.current = true;
-    taken.current = await onSave(fields as Fields);
-  });
+  const save = (next?: Next): Promise<void> =>
+    form.handleSubmit(async fields => {
+      if (taken.current) return;
+      taken.current = true;
+      taken.current = await onSave(fields as Fields, next);
+    })();
 
-  return { form, save: () => save() };
+  return { form, save };
 }

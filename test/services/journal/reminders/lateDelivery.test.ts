@@ -17,7 +17,7 @@ async function dozingPhone(count = 1) {
 test('a late notification is left to come, and takes up room until it has', async () => {
   const phone = await dozingPhone(55);
   expect(phone.notifier.scheduled).toHaveLength(50);
-  expect(phone.wait(0)).toMatchObject([{ itemId: 'Box 1' }]);
+  expect(phone.wait(0)).toMatchObject([{ itemId: 'Box-1' }]);
   expect(await phone.changesBy(phone.foreground)).toEqual(['schedule']);
   expect(phone.wait(HOUR)).toEqual([]);
 });
@@ -27,15 +27,15 @@ test('those held back for over a day become one, and make room for the next', as
   phone.now += 51 * DAY;
   await phone.launch();
   expect(phone.notifier.scheduled.map(({ title }) => title)).toEqual([
-    '52 cigars are due for a check',
+    '52 items are due for a check',
     ...boxes(55).slice(52),
   ]);
 });
 
 test.each([
-  ['checked', app => app.markChecked(['Box 1'])],
-  ['opened', app => app.editItem('Box 1', { stage: 'Opened' })],
-  ['deleted', app => app.deleteItem('Box 1')],
+  ['checked', app => app.markChecked(['Box-1'])],
+  ['opened', app => app.editItem('Box-1', { stage: 'Opened' })],
+  ['deleted', app => app.deleteItem('Box-1')],
 ])('it gives up its room at once when its item is %s', async (_, command) => {
   const phone = await dozingPhone(55);
   await phone.use(command);
@@ -51,7 +51,7 @@ test.each([
   await phone.use(app => app[command](away));
   expect(phone.wait(0)).toEqual([]);
   await phone.use(app => app[command](back));
-  expect(phone.wait(MINUTE)).toMatchObject([{ itemId: 'Box 1' }]);
+  expect(phone.wait(MINUTE)).toMatchObject([{ itemId: 'Box-1' }]);
 });
 
 test('one that a refusal takes back unseen has announced nothing', async () => {
@@ -60,14 +60,14 @@ test('one that a refusal takes back unseen has announced nothing', async () => {
     phone.notifier.permission = permission;
     await phone.use(app => app.setReminders(true));
   }
-  expect(phone.wait(MINUTE)).toMatchObject([{ itemId: 'Box 1', fireAt: phone.now }]);
+  expect(phone.wait(MINUTE)).toMatchObject([{ itemId: 'Box-1', fireAt: phone.now }]);
 });
 
-test('taking back a second announcement does not forget the first', async () => {
+test('taking back a repeat does not forget the first announcement', async () => {
   const phone = await remindingPhone('A');
   expect(phone.wait(30 * DAY)).toHaveLength(1);
-  await phone.use(app => app.setReminderInterval(60));
-  phone.now += 31 * DAY;
+  await phone.foreground();
+  phone.now += 10 * DAY;
   for (const on of [false, true]) await phone.use(app => app.setReminders(on));
-  expect(phone.notifier.scheduled).toEqual([]);
+  expect(phone.notifier.scheduled).toMatchObject([{ fireAt: START + 60 * DAY }]);
 });

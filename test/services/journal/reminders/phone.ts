@@ -53,14 +53,16 @@ export async function newPhone() {
 
     /** The ids of the items that show "Check due". */
     due() {
-      const { items, settings, now } = phone.state();
-      return [...items.keys()].filter(id => isDue(items.get(id), settings, now));
+      const state = phone.state();
+      return [...state.items.keys()].filter(id => isDue(state.items.get(id), state, state.now));
     },
     /** What an action schedules and cancels. */
     async changesBy(action: () => Promise<void>) {
       notifier.calls = [];
       await action();
-      return notifier.calls.map(call => call.method).filter(name => /schedule|cancel/.test(name));
+      return notifier.calls
+        .map(call => call.method)
+        .filter(name => /schedule|cancel|takeDown/.test(name));
     },
   };
   await phone.launch();
@@ -77,4 +79,4 @@ export async function remindingPhone(...ids: string[]) {
 }
 
 export const boxes = (count: number, prefix = 'Box') =>
-  Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}`);
+  Array.from({ length: count }, (_, index) => `${prefix}-${index + 1}`);

@@ -1,4 +1,7 @@
-import { DAY } from '../../../support/times';
+import * as plan from '../../../../src/shared/domain/reminders/plan';
+import { reports } from '../../../setup/reports';
+import { contentsOf } from '../../../support/launch';
+import { DAY, MINUTE } from '../../../support/times';
 import { idle, newPhone, remindingPhone } from './phone';
 
 const refused = notificationPermission => ({
@@ -10,7 +13,7 @@ const refused = notificationPermission => ({
 });
 
 async function outcome({ repository, notifier, state }) {
-  const { settings, reminders: rows, items } = await repository.open();
+  const { settings, reminders: rows, items } = await contentsOf(repository);
   const saved = items.map(item => item.id);
   const { scheduled } = notifier;
   return { ...settings, explained: state().remindersRefused, scheduled, rows, saved };
@@ -74,6 +77,24 @@ test('what came due while permission was withdrawn is announced once it is back'
   expect(phone.state().remindersRefused).toBe(false);
 });
 
+test('a time that passed while permission was withdrawn, with the app closed, is unannounced', async () => {
+  const phone = await remindingPhone('A');
+  phone.notifier.permission = 'denied';
+  phone.wait(40 * DAY);
+  await phone.launch();
+  phone.notifier.permission = 'granted';
+  await phone.use(app => app.setReminders(true));
+  expect(phone.wait(MINUTE)).toMatchObject([{ itemId: 'A' }]);
+});
+
+test('a bug in the planner is reported, and not taken for a refusal', async () => {
+  const phone = await remindingPhone('A');
+  jest.spyOn(plan, 'planReminders').mockImplementationOnce(() => null.rows);
+  await phone.foreground();
+  expect(await outcome(phone)).toMatchObject({ agingReminders: true, explained: false });
+  expect(reports).toEqual([expect.stringMatching(/planning reminders: Cannot read properties/)]);
+});
+
 test('off stays off when it is chosen before permission is answered', async () => {
   const phone = await newPhone();
   await phone.use(app => Promise.all([app.setReminders(true), app.setReminders(false)]));
@@ -92,7 +113,7 @@ test.each(['schedule', 'cancel', 'pendingIds', 'currentPermission'])(
 
 test('what could not be canceled is canceled at the next sync', async () => {
   const phone = await remindingPhone('A');
-  jest.spyOn(phone.notifier, 'cancelAll').mockRejectedValueOnce(new Error());
+  jest.spyOn(phone.notifier, 'cancel').mockRejectedValueOnce(new Error());
   await phone.use(app => app.setReminders(false));
   expect(phone.notifier.scheduled).toHaveLength(1);
   await phone.foreground();

@@ -1,10 +1,22 @@
 import { createDice } from '../../../../dev/sample/random';
-import { REMINDER_INTERVALS, STAGES } from '../../../../src/shared/domain/records/records';
+import { STAGES } from '../../../../src/shared/domain/records/item';
+import { REMINDER_INTERVALS } from '../../../../src/shared/domain/records/settings';
+import { setTimeZone } from '../../../setup/timeZone';
 import { DAY, HOUR, MINUTE, WEEK } from '../../../support/times';
 import { createLedger } from './ledger';
 import { boxes, remindingPhone } from './phone';
 
 const CAP = 50;
+export const ZONES_WITH_CLOCK_CHANGES = [
+  'America/Santiago',
+  'America/New_York',
+  'Australia/Lord_Howe',
+];
+
+function isNight(instant: number) {
+  const time = new Date(instant).toTimeString().slice(0, 8);
+  return time < '09:00:00' || time > '21:00:00';
+}
 
 /** A collector and an unreliable phone, both acting at random, with all of it entered in a ledger. */
 export async function createSimulation(seed: number, mostItems: number) {
@@ -36,10 +48,10 @@ export async function createSimulation(seed: number, mostItems: number) {
       const ids = itemsOf(notification);
       const name = phone.state().items.get(itemId)?.name;
       expect(ids).not.toEqual([]);
-      ids.forEach(id => ledger.announced(id, Math.max(fireAt, lastVisit)));
+      saw('repeat', ids.filter(id => ledger.announced(id, fireAt, lastVisit)).length);
       // One that is past its time can no longer be reworded.
       if (fireAt <= lastVisit) saw('late delivery');
-      else expect(title).toBe(name ?? `${ids.length} cigars are due for a check`);
+      else expect(title).toBe(name ?? `${ids.length} items are due for a check`);
       saw(itemId ? 'own notification' : 'shared notification');
     }
     return fired;
@@ -48,20 +60,25 @@ export async function createSimulation(seed: number, mostItems: number) {
   function settleLosses() {
     for (const notification of lost) {
       const passed = notification.fireAt <= phone.now;
-      if (passed) itemsOf(notification).forEach(ledger.excused);
+      if (passed) itemsOf(notification).forEach(id => ledger.excused(id, notification.fireAt));
       saw(passed ? 'loss noticed too late' : 'loss noticed in time');
     }
     lost = [];
   }
 
   /** Lets time pass, then opens the app. A dozing phone holds back what is due meanwhile. */
-  async function comeBack(pause: number, dozing = false) {
+  async function comeBack(pause: number, dozing = false, flightTo = null) {
+    const wasFull = phone.notifier.scheduled.length + lost.length === CAP;
     const lastVisit = phone.now;
     phone.now += pause;
     const fired = dozing ? [] : deliver(lastVisit);
     settleLosses();
-    if (dozing || pause > WEEK) ledger.allowDelay();
+    // Only a full phone needs weekly visits. Otherwise one in each interval is enough.
+    const interval = (phone.state().settings.reminderIntervalDays - 1) * DAY;
+    if (dozing || pause > (wasFull ? WEEK : interval)) ledger.allowDelay();
+    if (pause < 0) ledger.clockSetBack();
     ledger.lookForMissed();
+    if (flightTo) setTimeZone(flightTo);
 
     const restart = dice.chance(15);
     await (restart ? phone.launch() : phone.foreground());
@@ -75,13 +92,17 @@ export async function createSimulation(seed: number, mostItems: number) {
     expect(phone.state().remindersRefused).toBe(false);
     expect(phone.due().sort().join()).toBe(ledger.due().sort().join());
     expect(await phone.changesBy(phone.foreground)).toEqual([]);
+    const ahead = phone.notifier.scheduled.filter(({ fireAt }) => fireAt > phone.now + MINUTE);
+    expect(ahead.filter(({ fireAt }) => isNight(fireAt))).toEqual([]);
+    const due = new Set(phone.due());
+    expect(phone.notifier.showing.filter(({ itemId }) => itemId && !due.has(itemId))).toEqual([]);
     if (phone.notifier.scheduled.length === CAP) saw('cap reached');
     if (phone.state().items.size === mostItems) saw('full humidor');
   }
 
   async function buy(count: number) {
     purchases += 1;
-    const ids = boxes(Math.min(count, mostItems - phone.state().items.size), `Lot ${purchases}`);
+    const ids = boxes(Math.min(count, mostItems - phone.state().items.size), `Lot-${purchases}`);
     await phone.add(...ids);
     ids.forEach(id => ledger.staged(id, 'Aging'));
     saw('add', ids.length);
@@ -167,13 +188,16 @@ export async function createSimulation(seed: number, mostItems: number) {
       phone.notifier.scheduled = phone.notifier.scheduled.filter(held => !lost.includes(held));
     }
     if (dice.chance(2)) {
-      ledger.allowRepeats();
       saw('clock jump back');
       await comeBack(-dice.between(1, dice.pick([HOUR, DAY, 20 * DAY])));
     }
-    const fired = await comeBack(pauseBeforeVisit(), dice.chance(10));
+    const flightTo =
+      dice.chance(3) && dice.pick([...ZONES_WITH_CLOCK_CHANGES, 'Pacific/Kiritimati']);
+    if (flightTo) saw('flight');
+    const fired = await comeBack(pauseBeforeVisit(), dice.chance(10), flightTo);
     for (const notification of fired.filter(() => dice.chance(50))) {
-      itemsOf(notification).forEach(ledger.checked);
+      if (phone.due().includes(notification.itemId)) ledger.checked(notification.itemId);
+      else if (notification.itemId) continue;
       saw('opened notification');
       await phone.use(app => app.openReminder(notification));
     }

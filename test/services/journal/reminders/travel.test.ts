@@ -30,8 +30,20 @@ test('after a flight, reminders are grouped by the new local day and none comes 
 
   setTimeZone('America/Santiago');
   await phone.foreground();
-  expect(phone.wait(30 * DAY)).toMatchObject([{ title: '4 cigars are due for a check' }]);
+  expect(phone.wait(30 * DAY + HOUR)).toMatchObject([{ title: '4 items are due for a check' }]);
 
   setTimeZone('Pacific/Pago_Pago');
-  expect(await phone.changesBy(phone.foreground)).toEqual([]);
+  await phone.foreground();
+  expect(phone.wait(29 * DAY)).toEqual([]);
+});
+
+test('an announced item stays due in a zone where its time has not come yet', async () => {
+  setTimeZone('Europe/Paris');
+  const phone = await remindingPhone();
+  phone.now = local('2025-06-01 10:00');
+  await phone.add('A');
+  expect(phone.wait(30 * DAY)).toHaveLength(1);
+  setTimeZone('America/New_York');
+  await phone.foreground();
+  expect([phone.due(), phone.wait(29 * DAY)]).toEqual([['A'], []]);
 });

@@ -1,4 +1,6 @@
-import { itemInput, sameCigar, tastingInput } from '../../../../src/shared/domain/items/itemForm';
+import { itemInput } from '../../../../src/shared/domain/input/itemForm';
+import { tastingInput } from '../../../../src/shared/domain/input/tastingForm';
+import { sameCigar } from '../../../../src/shared/domain/items/itemFields';
 import { itemFields, tastingFields } from '../../../support/records';
 import { submitItem, submitTasting } from './typing';
 
@@ -8,6 +10,8 @@ const CIGAR = {
   line: '1964 Anniversary',
   factory: 'Tabacos Cubanica',
   country: 'Nicaragua',
+  vitola: 'Robusto',
+  location: 'Cabinet',
   wrapper: 'Maduro',
   binder: 'Habano',
   strength: 'Medium',
@@ -17,6 +21,8 @@ const CIGAR = {
 const BOX = {
   ...CIGAR,
   productionYear: 2019,
+  priceEach: 'CHF 1,250.00',
+  notes: 'Keep two',
   humidityPct: 0,
   quantity: 0,
   purchaseDate: '2020-05-01',
@@ -49,7 +55,12 @@ test("a blocked save has every field's error at once", () => {
 
 test('a tasting needs only its date, and nothing is prefilled', () => {
   const empty = { tastedOn: '2026-03-10', rating: null, strength: null, flavorTags: [] };
-  expect(tastingInput({ tastedOn: '2026-03-10' })).toEqual({ ...empty, notes: '', takeOne: false });
+  expect(tastingInput({ tastedOn: '2026-03-10' })).toEqual({
+    ...empty,
+    name: '',
+    notes: '',
+    takeOne: null,
+  });
   expect(submitTasting({}).saved).toEqual({ ...empty, notes: null });
 });
 

@@ -1,8 +1,10 @@
 /**
  * @jest-environment ./test/setup/zoneEnvironment.js
  */
+import * as v from 'valibot';
 import { dayOf } from '../../../../src/shared/domain/days';
-import { itemLimits, tastingLimits } from '../../../../src/shared/domain/records/limits';
+import { tastingFieldsSchema } from '../../../../src/shared/domain/records/entries';
+import { itemFieldsSchema } from '../../../../src/shared/domain/records/item';
 import { setTimeZone } from '../../../setup/timeZone';
 import { itemFields, tastingFields } from '../../../support/records';
 import { inEachZone, local } from '../../../support/zones';
@@ -69,6 +71,8 @@ describe('after a flight west into last year', () => {
 
 test('the limits of stored records know no today', () => {
   const ahead = { purchaseDate: '2999-01-01', productionYear: 2999 };
-  expect(itemLimits.parse(itemFields(ahead))).toMatchObject(ahead);
-  expect(tastingLimits.safeParse(tastingFields({ tastedOn: '2999-01-01' })).success).toBe(true);
+  expect(v.parse(itemFieldsSchema, itemFields(ahead))).toMatchObject(ahead);
+  expect(v.safeParse(tastingFieldsSchema, tastingFields({ tastedOn: '2999-01-01' })).success).toBe(
+    true,
+  );
 });

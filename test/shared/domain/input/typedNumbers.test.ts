@@ -1,5 +1,7 @@
+import * as v from 'valibot';
+import { readingForm } from '../../../../src/features/inventory/detail/readingForm';
 import { formatHumidity, humidityWarning } from '../../../../src/shared/domain/humidity/range';
-import { readingForm } from '../../../../src/shared/domain/items/itemForm';
+import { itemFieldsSchema } from '../../../../src/shared/domain/records/item';
 import { submit, submitItem } from './typing';
 
 describe.each([
@@ -65,6 +67,7 @@ test.each([
   ['quantity', '999', 999],
   ['productionYear', '', null],
   ['productionYear', '1900', 1900],
+  ['productionYear', '\u200e2019\u200e', 2019],
   ['productionYear', '2026 ', 2026],
   ['productionYear', '٢٠١٩', 2019],
 ])('the %s %j is %p', (field, typed, value) => {
@@ -85,3 +88,41 @@ test.each(['19', "'19", '1899', '2027', '20199', '2019.5', '2e3', '2018/19'])(
     expect(errors).toEqual({ productionYear: 'Use a year from 1900 to 2026' });
   },
 );
+
+test.each([
+  ['', null],
+  ['12', '12.00'],
+  ['0', '0.00'],
+  ['$12.50', '$12.50'],
+  ['$ .5', '$0.50'],
+  ['12,50 €', '€12.50'],
+  ['CHF 1,250.00', 'CHF 1,250.00'],
+  ['1.250,5€', '€1,250.50'],
+  ["chf 1'250", 'CHF 1,250.00'],
+  ['1\u202f250 kr', 'kr 1,250.00'],
+  ['Fr. 12.50', 'Fr. 12.50'],
+  ['R$8', 'R$8.00'],
+  ['$12 USD', 'USD 12.00'],
+  ['1,250,000', '1,250,000.00'],
+  ['9999999.99', '9,999,999.99'],
+  ['＄１２．５', '$12.50'],
+  ['۱۲٫۵', '12.50'],
+])('the price %j is %p, which is stored and reads back the same', (priceEach, stored) => {
+  const { saved } = submitItem({ priceEach });
+  expect([saved?.priceEach, v.is(itemFieldsSchema, saved)]).toEqual([stored, true]);
+  expect(submitItem({ priceEach: stored ?? '' }).saved.priceEach).toBe(stored);
+});
+
+test.each([
+  ['1,250', '1,250 is ambiguous. Write 1250 or 1.25'],
+  ['$1.250', '1.250 is ambiguous. Write 1250 or 1.25'],
+  ['9.3333', 'Use at most two decimal places'],
+  ['0.125', 'Use at most two decimal places'],
+  ['10000000', 'Use a price under 10,000,000'],
+  ...['-5', '$', '12 box', '$12 €', '1e3', '12,50,0', '1,25.00', '10-12'].map(typed => [
+    typed,
+    'Use a price such as 12.50 or $12.50',
+  ]),
+])('the price %j is refused: %s', (priceEach, message) => {
+  expect(submitItem({ priceEach }).errors).toEqual({ priceEach: message });
+});

@@ -1,18 +1,15 @@
-import {
-  itemForm,
-  itemInput,
-  tastingForm,
-  tastingInput,
-} from '../../../../src/shared/domain/items/itemForm';
+import * as v from 'valibot';
+import { itemForm, itemInput } from '../../../../src/shared/domain/input/itemForm';
+import { tastingForm, tastingInput } from '../../../../src/shared/domain/input/tastingForm';
 
 const TODAY = '2026-03-10';
 
 /** What a form would save, or else the first error of each field, which is the one it shows. */
 export function submit(schema, input) {
-  const { data, error } = schema.safeParse(input);
+  const { success, output, issues } = v.safeParse(schema, input);
   const errors = {};
-  for (const { path, message } of error?.issues ?? []) errors[path[0]] ??= message;
-  return { saved: data, errors };
+  for (const { path, message } of issues ?? []) errors[path[0].key] ??= message;
+  return { saved: success ? output : undefined, errors };
 }
 
 export function submitItem(typed, today = TODAY, before = undefined) {
@@ -22,5 +19,7 @@ export function submitItem(typed, today = TODAY, before = undefined) {
 
 export function submitTasting(typed, today = TODAY, before = undefined) {
   const shown = tastingInput(before ?? { tastedOn: today });
-  return submit(tastingForm(today, before), { ...shown, ...typed });
+  const result = submit(tastingForm(today, before), { ...shown, ...typed });
+  delete result.saved?.name;
+  return result;
 }

@@ -1,15 +1,16 @@
+import { deleteReading } from '../../../../src/shared/domain/humidity/readingChanges';
 import * as rules from '../../../../src/shared/domain/items/itemChanges';
+import { byItem } from '../../../support/maps';
 import { anItem, aReading, itemFields } from '../../../support/records';
 
 const now = Date.UTC(2026, 2, 10);
-const stamp = { now, entryOrder: 7, readingId: 'new' };
+const stamp = { now, newEntry: () => ({ id: 'new', entryOrder: 7 }) };
 const fields = itemFields({ humidityPct: 69, quantity: 5, flavorTags: ['Cocoa'] });
 const item = anItem({ ...fields, id: 'box' });
 
 const updated = patch => ({
   kind: 'updateItems',
-  ids: ['box'],
-  patch: { ...patch, updatedAt: now },
+  patches: [{ id: 'box', ...patch, updatedAt: now }],
 });
 const read = pct => ({
   kind: 'addReadings',
@@ -17,13 +18,15 @@ const read = pct => ({
 });
 
 test('a new item counts its stage from now, and has never been checked', () => {
-  expect(rules.addItem('box', itemFields(), stamp)).toMatchObject([
+  expect(rules.addItems([itemFields({ id: 'box' })], stamp)).toMatchObject([
     { items: [{ id: 'box', stageChangedAt: now, createdAt: now, lastCheckedAt: null }] },
   ]);
 });
 
 test.each([0, 72])('a humidity of %d that is new or changed adds a reading', humidityPct => {
-  expect(rules.addItem('box', itemFields({ humidityPct }), stamp)[1]).toEqual(read(humidityPct));
+  expect(rules.addItems([itemFields({ id: 'box', humidityPct })], stamp)[1]).toEqual(
+    read(humidityPct),
+  );
   for (const before of [item, { ...item, humidityPct: null }]) {
     const changes = rules.editItem(before, { humidityPct }, stamp);
     expect(changes).toEqual([updated({ humidityPct }), read(humidityPct)]);
@@ -59,7 +62,10 @@ test('steps are relative, and stop at 0 and 999', () => {
 });
 
 test('logging the same humidity again is a reading too', () => {
-  expect(rules.logHumidity(item, 69, stamp)).toEqual([updated({ humidityPct: 69 }), read(69)]);
+  expect(rules.updateWithReading({ id: 'box', humidityPct: 69 }, stamp)).toEqual([
+    updated({ humidityPct: 69 }),
+    read(69),
+  ]);
 });
 
 test.each([
@@ -67,10 +73,10 @@ test.each([
   ['an earlier', [69, 96], 1, 69],
   ['the only', [96], 0, null],
 ])('after deleting %s reading, the item mirrors what is left', (_, pcts, at, humidityPct) => {
-  const readings = pcts.map(pct => aReading({ pct }));
-  const { id } = readings[at];
-  expect(rules.deleteReading(item, readings, id, now)).toEqual([
-    { kind: 'deleteReading', id, itemId: 'box' },
+  const readings = pcts.map((pct, age) => aReading({ pct, itemId: 'box', entryOrder: 9 - age }));
+  const history = { readings: byItem(readings), rounds: new Map() };
+  expect(deleteReading(readings[at], 'box', history, now)).toEqual([
+    { kind: 'deleteReadings', readings: [readings[at]] },
     updated({ humidityPct }),
   ]);
 });

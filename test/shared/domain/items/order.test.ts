@@ -1,8 +1,8 @@
+import { sortItems } from '../../../../src/shared/domain/items/order';
 import {
   lastEnteredFirst,
   newestTastingFirst,
-  sortItems,
-} from '../../../../src/shared/domain/items/order';
+} from '../../../../src/shared/domain/records/entries';
 import { byId } from '../../../support/maps';
 import { anItem, aReading, aTasting } from '../../../support/records';
 

@@ -1,5 +1,5 @@
 import { movesBackward, stagesToOffer } from '../../../../src/shared/domain/items/stages';
-import { STAGES } from '../../../../src/shared/domain/records/records';
+import { STAGES } from '../../../../src/shared/domain/records/item';
 import { anItem } from '../../../support/records';
 
 test('three of the nine moves go backward', () => {
@@ -21,6 +21,9 @@ test.each([
   ['Opened', 1, 0, true, ['Finished']],
   ['Opened', 2, 1, true, []],
   ['Finished', 0, 0, true, []],
+  ['Finished', 0, 1, false, ['Opened']],
+  ['Finished', 1, 2, false, []],
+  ['Opened', 0, 1, false, []],
 ])('%s, from %d to %d on hand, tasted %p, offers %j', (stage, from, to, tasted, offer) => {
   const before = anItem({ stage, quantity: from });
   expect(stagesToOffer(before, { ...before, quantity: to }, tasted)).toEqual(offer);

@@ -1,4 +1,4 @@
-import { STRENGTHS } from '../../../../src/shared/domain/records/records';
+import { STRENGTHS } from '../../../../src/shared/domain/records/limits';
 import * as words from '../../../../src/shared/domain/text/format';
 import { anItem } from '../../../support/records';
 

@@ -1,4 +1,4 @@
-import { refuseIfTooLarge, type BackupFiles } from './backupFiles';
+import type { Files } from './files';
 
 /** Browsers read a download's address some time after the click. */
 const DOWNLOAD_GRACE = 60_000;
@@ -12,23 +12,23 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
-export function createBackupFiles(): BackupFiles {
+export function createFiles(): Files {
   return {
-    async save(name, text) {
-      const blob = new Blob([text], { type: 'application/json' });
+    async save(name, text, type) {
+      const blob = new Blob([text], { type });
       const link = document.createElement('a');
       link.href = URL.createObjectURL(blob);
       link.download = name;
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE);
-      return { bytes: blob.size };
+      return { bytes: blob.size, confirmed: false };
     },
 
-    async pick() {
+    async pick(checkSize) {
       const file = await chooseFile();
       if (!file) return null;
-      refuseIfTooLarge(file.size);
-      return file.text();
+      checkSize(file.size);
+      return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
     },
   };
 }

@@ -1,0 +1,57 @@
+import { memo, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { View } from 'react-native';
+import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
+import type { FormIdentity, TastingInput } from '../../../shared/domain/records/drafts';
+import { TASTING_LABELS } from '../../../shared/domain/records/entries';
+import { FormRow } from '../../../shared/ui/form/FormScroll';
+import { FormSection } from '../../../shared/ui/form/FormSection';
+import { NotesField } from '../../../shared/ui/form/NotesField';
+import { StrengthField } from '../../../shared/ui/form/StrengthField';
+import { TagPicker } from '../../../shared/ui/form/TagPicker';
+import { NAME_KEYBOARD, TextField } from '../../../shared/ui/form/TextField';
+import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
+import { Row } from '../../../shared/ui/Row';
+import { SectionLabel } from '../../../shared/ui/SectionLabel';
+import { StarPicker } from '../Stars';
+import { LastTime } from './LastTime';
+
+interface Props {
+  control: FormControl<TastingInput>;
+  identity: FormIdentity;
+}
+
+export const TastingInputs = memo(({ control, identity }: Props): ReactElement => (
+  <>
+    {identity.itemId === null && (
+      <FormRow>
+        <TextField
+          {...NAME_KEYBOARD}
+          control={control}
+          name="name"
+          label={ITEM_FIELDS.name.label}
+        />
+      </FormRow>
+    )}
+    <View>
+      <Row wrap spread>
+        <SectionLabel>{TASTING_LABELS.rating}</SectionLabel>
+        <Controller
+          control={control}
+          name="rating"
+          render={({ field }) => <StarPicker {...field} />}
+        />
+      </Row>
+      <StrengthField control={control} name="strength" />
+      <FormSection title={TASTING_LABELS.flavorTags}>
+        <LastTime control={control} identity={identity} />
+        <Controller
+          control={control}
+          name="flavorTags"
+          render={({ field }) => <TagPicker {...field} />}
+        />
+      </FormSection>
+    </View>
+    <NotesField control={control} name="notes" />
+  </>
+));

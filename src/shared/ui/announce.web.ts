@@ -1,0 +1,2 @@
+/** A browser reads `aria-live` texts and alerts by itself. */
+export function announce(): void {}
