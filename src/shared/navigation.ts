@@ -38,6 +38,7 @@ export type StackParams = {
       name?: string;
       fromTimeline?: boolean;
     };
+  ChooseCigar: undefined;
   YearComparison: { itemId: string };
 };
 

@@ -44,9 +44,10 @@ export const acceptance: Scenarios = {
     await user.tap(/humidity 69%$/, 'Log humidity');
     await user.type({ 'Humidity %': '72' });
     await user.tap('Save');
-    await user.see('2 readings');
+    await user.see('2 readings', '72% Jan 7 · 69% Jan 15, 2025');
+    await user.tap('All readings');
     await user.seeList(/^Delete the (.+) reading/, ['72%', '69%']);
-    await user.tap('Back');
+    await user.tap('Back', 'Back');
     await user.see(/^Reserva 52.*humidity 72%$/, '72%');
   },
 

@@ -1,6 +1,7 @@
 import { acceptance } from './acceptance';
 import { data } from './data';
 import { drafts } from './drafts';
+import { humidityScenarios } from './humidity';
 import { inventory } from './inventory';
 import { itemForm } from './itemForm';
 import { mainJob } from './mainJob';
@@ -17,6 +18,7 @@ export const SCENARIOS = {
   Tastings: tastings,
   Drafts: drafts,
   Undo: undoScenarios,
+  Humidity: humidityScenarios,
   Reminders: reminders,
   'Timeline, Compare years and Insights': overviews,
   'Backup and deletion': data,

@@ -1,4 +1,4 @@
-import { anItem, aReading } from '../support/records';
+import { anItem, aReading, aTasting } from '../support/records';
 import { CARDS, type Scenarios } from './user';
 
 const PADRON = 'Padrón 1964 Anniversary';
@@ -19,12 +19,20 @@ export const inventory: Scenarios = {
 
   async 'search takes words as people type them, and has no wildcards'(user) {
     await user.start({ items: boxes() });
-    const searches = { 'padron 2019 nicaragua': PADRON, 'h upmann': 'No. 2', '%': '100% Ligero' };
+    const searches = {
+      'padron 2019 nicaragua': PADRON,
+      'h upmann': 'No. 2',
+      '100%': '100% Ligero',
+    };
     for (const [Search, found] of Object.entries(searches)) {
       await user.type({ Search });
       await user.seeList(CARDS, [found]);
     }
-    await user.type({ Search: '_' });
+    await user.type({ Search: '10' });
+    await user.seeInARow('No. 10', 'Opened', '4 on hand', 'Partial matches', '100% Ligero');
+    await user.type({ Search: 'lig' });
+    await user.seeNo('Partial matches');
+    await user.type({ Search: 'p_dron' });
     await user.see('No match');
     await user.tap('Show all items');
     await user.see('4 items · 25 cigars');
@@ -40,12 +48,28 @@ export const inventory: Scenarios = {
 
   async 'the sort is remembered'(user) {
     await user.start({ items: boxes() });
-    await user.seeList(CARDS, ['100% Ligero', 'No. 2', 'No. 10', PADRON]);
+    await user.seeList(CARDS, ['No. 2', 'No. 10', PADRON, '100% Ligero']);
+    await user.seeInARow('Finished', '100% Ligero');
     await user.tap('Sort', 'Purchase date');
-    await user.seeList(CARDS, ['No. 10', 'No. 2', '100% Ligero', PADRON]);
+    await user.seeList(CARDS, ['No. 10', 'No. 2', PADRON, '100% Ligero']);
+    await user.seeInARow('4 on hand', 'Jan 1, 2026');
     await user.tap('Sort', 'Production year');
     await user.restart();
-    await user.seeList(CARDS, [PADRON, 'No. 2', '100% Ligero', 'No. 10']);
+    await user.seeList(CARDS, [PADRON, 'No. 2', 'No. 10', '100% Ligero']);
+  },
+
+  async 'the Rating sort puts the best average first'(user) {
+    const items = ['A', 'B', 'C'].map(name => anItem({ name, id: name }));
+    const tastings = [
+      ['B', 3],
+      ['C', 5],
+      ['C', 4],
+    ].map(([itemId, rating]) => aTasting({ itemId, rating }));
+    await user.start({ items, tastings });
+    await user.tap('Sort', 'Rating');
+    await user.restart();
+    await user.seeList(CARDS, ['C', 'B', 'A']);
+    await user.see('4.5', '3.0');
   },
 
   async 'twenty quick taps move the count by twenty, and never past 999'(user) {
@@ -95,6 +119,7 @@ export const inventory: Scenarios = {
     await user.start({ items: [anItem({ id: 'item', humidityPct: 96 })], readings });
     await user.tap(/humidity 96% high$/, 'All readings', /^Delete the 96%/, 'Delete');
     await user.seeList(/^Delete the (.+) reading/, ['75%', '66%', '65%']);
+    await user.see('Deleted 96%', /^Humidity from .* 3 readings from 65% to 75% · none outside/);
     await user.tap('Back', 'Back');
     await user.see(/humidity 75%$/);
   },

@@ -63,7 +63,8 @@ export const itemForm: Scenarios = {
     await user.passTime(DAY);
     await user.pickDate('Purchase date', '2027-01-08');
     await user.tap('Save');
-    await user.seeInARow('Less than a day', 'since Jan 8, 2027');
+    await user.see('Bought Jan 8, 2027 · Less than a day');
+    await user.seeNo('Origin', 'Composition');
   },
 
   async 'earlier values are suggested, most used first, whatever the case and accents'(user) {
@@ -119,7 +120,7 @@ export const itemForm: Scenarios = {
     await user.seeInARow(
       ...['Origin', 'Country', 'Nicaragua', 'Year', '2019', 'Factory', ORIGIN.factory],
       ...['Composition', 'Wrapper', 'Maduro', 'Binder', 'Criollo', 'Strength', 'Medium'],
-      ...['Cocoa', 'Cedar', 'Storage', 'On hand', '7', '69%', '1 reading'],
+      ...['Cocoa', 'Cedar', 'Add another like this', 'On hand', '7', '69%', '1 reading'],
     );
   },
 

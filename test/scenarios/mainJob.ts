@@ -4,6 +4,7 @@ const TYPED = {
   Name: 'Reserva 52',
   Brand: 'Valle Hondo',
   Line: 'Serie Oscura',
+  Vitola: 'Robusto',
   Factory: 'Fábrica San Telmo',
   Country: 'Nicaragua',
   'Production year': '2022',
@@ -11,6 +12,9 @@ const TYPED = {
   Binder: 'Criollo',
   Quantity: '5',
   'Humidity %': '69.5',
+  'Price each': '$12.50',
+  Location: 'Desktop',
+  Notes: 'Keep two for 2030.',
 };
 const NOTES = 'The pepper has gone quiet.\nDark chocolate 🍫';
 
@@ -28,11 +32,11 @@ export const mainJob: Scenarios = {
 
     await user.restart();
     await user.seeInARow(
-      ...['Reserva 52', 'Aging', 'Valle Hondo · Serie Oscura', 'Nicaragua · 2022'],
-      ...['Fábrica San Telmo', '5 on hand', '69.5%'],
+      ...['Reserva 52', 'Aging', 'Valle Hondo · Serie Oscura · Robusto', '4.0', 'Nicaragua · 2022'],
+      ...['Fábrica San Telmo', '5 in Desktop', '69.5%'],
     );
     await user.tap(/^Reserva 52/);
-    await user.seeInARow('2 years 4 months', 'since Sep 2, 2024');
+    await user.see('Bought Sep 2, 2024 · 2 years 4 months · $12.50 each', TYPED.Notes);
     await user.seeInARow('Jan 7, 2027', 'at 5 years', 'Cedar', 'Cream', 'Medium', NOTES);
     await user.see('1 · average 4.0');
     await user.tap('Edit');

@@ -102,4 +102,4 @@ export const CARDS = /^(.+?), (?:.*, )?(?:Aging|Opened|Finished), \d+ on hand/;
 /** The tastings on an item's screen. */
 export const JOURNAL = /^[A-Z][a-z]{2} \d+, \d{4}/;
 /** The Timeline's rows. */
-export const TIMELINE = /^[^,]+, [A-Z][a-z]{2} \d+, \d{4}/;
+export const TIMELINE = /^(?:[^,]+, ){1,3}[A-Z][a-z]{2} \d+, \d{4}/;

@@ -47,7 +47,7 @@ test('a crash while drawing gets a Try again screen', async () => {
   const user = userOn(await standIns());
   await user.start({ items: [anItem()] });
   const log = jest.mocked(console.error).mockImplementation(() => undefined);
-  jest.spyOn(timeline, 'timelineRows').mockImplementation(() => {
+  jest.spyOn(timeline, 'newestFirst').mockImplementation(() => {
     throw new Error('A fault in the Timeline');
   });
   await user.tap('Timeline');

@@ -32,7 +32,7 @@ test.each(['Edit', 'Add tasting'])("the system's back asks after a change in %s"
   await user.tap('Keep editing');
   await goBack();
   await user.tap('Discard');
-  await user.see('Storage');
+  await user.see('On hand');
   await user.seeNo('Cocoa');
 });
 
@@ -41,7 +41,7 @@ test("the system's back closes a question without answering it", async () => {
   await user.tap(/^Reserva/, 'Delete');
   if (Platform.OS === 'android') await goBack();
   else await settle(() => fireEvent(screen.getByText('Delete this item?'), 'accessibilityEscape'));
-  await user.see('Reserva 52', 'Storage');
+  await user.see('Reserva 52', 'On hand');
 });
 
 test('each field has its keyboard', async () => {

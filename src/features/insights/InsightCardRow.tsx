@@ -55,6 +55,7 @@ export function InsightCardRow({ row, onToggle }: Props): ReactElement {
         <Text variant="detail" ink="muted">
           {row.note}
         </Text>
+        {row.subtitle !== undefined && <Text variant="detailStrong">{row.subtitle}</Text>}
       </View>
     );
   }

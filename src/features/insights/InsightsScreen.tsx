@@ -1,17 +1,17 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelectInView } from '../../services/journal/context';
 import { idOf } from '../../shared/collections';
 import { countOf } from '../../shared/domain/text/format';
 import { EmptyState, Loading } from '../../shared/ui/EmptyState';
 import { TabTitle } from '../../shared/ui/headers';
-import { List } from '../../shared/ui/List';
+import { List, useListRef } from '../../shared/ui/List';
 import { Screen } from '../../shared/ui/Screen';
 import { Text } from '../../shared/ui/Text';
 import { InsightCardRow } from './InsightCardRow';
 import { insightRows, type InsightRow } from './insightRows';
 import { findInsights, type Insights } from './insights';
+import { useExpanded } from './useExpanded';
 
 function Unplaced({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
@@ -23,16 +23,15 @@ function Unplaced({ count }: { count: number }): ReactElement | null {
 }
 
 function Cards({ insights }: { insights: Insights }): ReactElement {
-  const list = useRef<FlashListRef<InsightRow>>(null);
-  const [expanded, setExpanded] = useState<readonly string[]>([]);
+  const list = useListRef<InsightRow>();
+  const [expanded, toggleCard] = useExpanded<string, InsightRow>(list);
   const rows = useMemo(() => insightRows(insights, expanded), [insights, expanded]);
 
-  async function toggle(cardId: string): Promise<void> {
-    if (!expanded.includes(cardId)) return setExpanded([...expanded, cardId]);
-    // Folding a long card from its end would otherwise leave the reader far below it.
-    await list.current?.scrollToIndex({ index: rows.findIndex(row => row.id === cardId) });
-    setExpanded(ids => ids.filter(id => id !== cardId));
-  }
+  const toggle = (cardId: string): Promise<void> =>
+    toggleCard(
+      cardId,
+      rows.findIndex(row => row.id === cardId),
+    );
 
   if (insights.tagged === 0) {
     return (

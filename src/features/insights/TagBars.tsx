@@ -10,8 +10,9 @@ import type { TagAcrossYears, YearSummary } from './yearComparison';
 const THICKNESS = 0.56;
 
 export function useYearColor(): (index: number) => string {
-  const { series } = useTheme().colors;
-  return index => series[index % series.length];
+  const { dark, colors } = useTheme();
+  // Past the palette, steps of the golden angle keep the hues apart.
+  return index => colors.series[index] ?? `hsl(${(index * 137.5) % 360}, 45%, ${dark ? 68 : 40}%)`;
 }
 
 interface Props extends TagAcrossYears {

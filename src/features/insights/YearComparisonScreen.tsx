@@ -1,6 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useItem, useSelect, useTastings } from '../../services/journal/context';
+import { idOf } from '../../shared/collections';
 import { countOf, dotted, formatAverage } from '../../shared/domain/text/format';
 import type { ScreenProps } from '../../shared/navigation';
 import { Card } from '../../shared/ui/Card';
@@ -11,7 +13,9 @@ import { Row } from '../../shared/ui/Row';
 import { Screen } from '../../shared/ui/Screen';
 import { Text } from '../../shared/ui/Text';
 import { TagBars, useYearColor } from './TagBars';
-import { compareYears, type YearSummary } from './yearComparison';
+import { useExpanded } from './useExpanded';
+import { compareYears, type TagAcrossYears, type YearSummary } from './yearComparison';
+import { notesRows, YearNotesRow, type NotesRow } from './YearNotes';
 
 /** The chart's legend, with each year's figures. */
 function Years({ years }: { years: readonly YearSummary[] }): ReactElement {
@@ -36,9 +40,23 @@ function Years({ years }: { years: readonly YearSummary[] }): ReactElement {
   );
 }
 
+type ComparisonRow = NotesRow | (TagAcrossYears & { id: string; kind: 'tag' });
+
 function Chart({ itemId }: { itemId: string }): ReactElement {
   const tastings = useTastings(itemId);
   const { years, tags } = useMemo(() => compareYears(tastings), [tastings]);
+  const list = useRef<FlashListRef<ComparisonRow>>(null);
+  const [expanded, toggleYear] = useExpanded<number, ComparisonRow>(list);
+  const rows: ComparisonRow[] = [
+    ...tags.map(tag => ({ ...tag, id: tag.tag, kind: 'tag' as const })),
+    ...notesRows(years, expanded),
+  ];
+  const toggle = (year: number): Promise<void> =>
+    toggleYear(
+      year,
+      rows.findIndex(row => row.kind === 'year' && row.year === year),
+    );
+
   if (years.length < 2) {
     return (
       <EmptyState
@@ -50,11 +68,19 @@ function Chart({ itemId }: { itemId: string }): ReactElement {
   }
   return (
     <List
-      // Nothing inside takes the focus, so a keyboard needs the list itself in order to scroll.
+      ref={list}
+      // The chart takes no focus, so a keyboard needs the list itself in order to scroll.
       tabIndex={0}
-      data={tags}
-      keyExtractor={({ tag }) => tag}
-      renderItem={({ item }) => <TagBars {...item} years={years} />}
+      data={rows}
+      keyExtractor={idOf}
+      getItemType={row => row.kind}
+      renderItem={({ item: row }) =>
+        row.kind === 'tag' ? (
+          <TagBars {...row} years={years} />
+        ) : (
+          <YearNotesRow row={row} onToggle={toggle} />
+        )
+      }
       ListHeaderComponent={
         <>
           <Years years={years} />

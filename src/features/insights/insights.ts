@@ -1,5 +1,6 @@
 import { oncePer, type ById } from '../../shared/collections';
 import { itemsByName } from '../../shared/domain/items/order';
+import { isOnHand } from '../../shared/domain/items/stages';
 import type { Tasting } from '../../shared/domain/records/entries';
 import {
   FLAVOR_CATEGORIES,
@@ -19,6 +20,13 @@ export interface Match {
   total: number;
 }
 
+interface RatedCategory {
+  category: FlavorCategory;
+  average: number;
+  /** Its items that are on hand. */
+  tryNext: Match[];
+}
+
 export interface Insights {
   /** Every category in its fixed order, with the strongest match first. */
   categories: { category: FlavorCategory; matches: Match[] }[];
@@ -26,7 +34,9 @@ export interface Insights {
   tagged: number;
   /** How many of those reach no category. */
   unplaced: number;
-  best: { category: FlavorCategory; average: number; tryNext: Match[] } | null;
+  best: RatedCategory | null;
+  /** If the best has nothing to try: the next best that has. */
+  nextBest: RatedCategory | null;
 }
 
 /** How many of the tags fall in each category. Loaded records share their tag lists. */
@@ -71,16 +81,22 @@ export function findInsights(items: ById<Item>, tastings: ByItem<Tasting>): Insi
 
   // Both sorts are stable: ties keep the order of names, and of categories.
   for (const { matches } of tallies) matches.sort((a, b) => b.count * a.total - a.count * b.total);
-  const best = tallies
+  const ranked = tallies
     .filter(({ rated }) => rated >= RATINGS_NEEDED)
-    .sort((a, b) => b.sum * a.rated - a.sum * b.rated || b.rated - a.rated)
-    .map(({ category, matches, sum, rated }) => ({
-      category,
-      average: sum / rated,
-      tryNext: matches.filter(({ item }) => item.stage !== 'Finished' && item.quantity > 0),
+    .map(tally => ({
+      ...tally,
+      average: tally.sum / tally.rated,
+      tryNext: tally.matches.filter(({ item }) => isOnHand(item)),
     }))
-    .at(0);
+    .sort(
+      (a, b) =>
+        b.sum * a.rated - a.sum * b.rated ||
+        Math.sign(b.tryNext.length) - Math.sign(a.tryNext.length) ||
+        b.rated - a.rated,
+    );
+  const [best = null] = ranked;
+  const toTry = ranked.find(({ tryNext }) => tryNext.length > 0) ?? null;
 
   const categories = tallies.map(({ category, matches }) => ({ category, matches }));
-  return { categories, tagged, unplaced, best: best ?? null };
+  return { categories, tagged, unplaced, best, nextBest: toTry === best ? null : toTry };
 }

@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
 import { useSelect } from '../../services/journal/context';
@@ -56,10 +57,12 @@ interface Props {
 }
 
 export function SettingsScreen({ reminders }: Props): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  useScrollToTop(scroll);
   return (
     <Screen aboveTabs>
       <TabTitle title="Settings" />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scroll} contentContainerStyle={styles.content}>
         <SectionLabel>Reminders</SectionLabel>
         {reminders}
         <SectionLabel>Your data</SectionLabel>

@@ -4,9 +4,10 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import type { ScreenProps, StackParams } from '../../shared/navigation';
 import { navigationTheme } from '../../shared/theme/libraryThemes';
 import { useTheme } from '../../shared/theme/theme';
+import { ItemHumidity } from '../humidity/ItemHumidity';
+import { ReadingsScreen } from '../humidity/ReadingsScreen';
 import { YearComparisonScreen } from '../insights/YearComparisonScreen';
 import { ItemDetail } from '../inventory/detail/ItemDetail';
-import { ReadingsScreen } from '../inventory/detail/ReadingsScreen';
 import { ItemFormScreen } from '../inventory/form/ItemFormScreen';
 import { useInventoryView, WHOLE_INVENTORY } from '../inventory/list/inventoryView';
 import { useStageQuestions } from '../inventory/stageQuestions';
@@ -16,6 +17,7 @@ import { useRefusalNotice } from '../reminders/useRefusalNotice';
 import { useReminderClock } from '../reminders/useReminderClock';
 import { TastingForm } from '../tastings/form/TastingForm';
 import { ItemTastings } from '../tastings/ItemTastings';
+import { ChooseCigarScreen } from '../tastings/timeline/ChooseCigarScreen';
 import { useOpenTasting } from '../tastings/useOpenTasting';
 import { COVERING } from './covering';
 import { inScene } from './Scene';
@@ -55,6 +57,7 @@ function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
       key={itemId}
       itemId={itemId}
       Check={ItemCheck}
+      Readings={ItemHumidity}
       Tastings={ItemTastings}
       onAddTasting={() => openTasting({ itemId, tastingId: null })}
     />
@@ -76,6 +79,7 @@ export function Stack(): ReactElement {
         <Screen name="ItemForm" component={ItemFormScreen} />
         <Screen name="Readings" component={ReadingsScreen} />
         <Screen name="TastingForm" component={TastingFormScreen} />
+        <Screen name="ChooseCigar" component={ChooseCigarScreen} />
         <Screen name="YearComparison" component={YearComparisonScreen} />
       </Navigator>
     </NavigationContainer>

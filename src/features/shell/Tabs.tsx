@@ -10,6 +10,7 @@ import { typeScale } from '../../shared/theme/type';
 import { Button } from '../../shared/ui/Button';
 import { Icon, type IconName } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
+import { RoundButton } from '../humidity/RoundButton';
 import { InsightsScreen } from '../insights/InsightsScreen';
 import { InventoryScreen } from '../inventory/list/InventoryScreen';
 import { ReminderSettings } from '../reminders/ReminderSettings';
@@ -45,7 +46,7 @@ function tab(icon: IconName): BottomTabNavigationOptions {
 
 function Inventory(): ReactElement {
   const waysIn = <Button label="Restore a backup" kind="quiet" onPress={useRestore()} />;
-  return <InventoryScreen waysIn={waysIn} />;
+  return <InventoryScreen waysIn={waysIn} logHumidity={<RoundButton />} />;
 }
 
 function Settings(): ReactElement {

@@ -62,10 +62,11 @@ function Summary({ itemId, tastings }: SummaryProps): ReactElement {
 interface Props {
   itemId: string;
   header: ReactElement;
+  onScroll: (top: number) => void;
 }
 
 /** An item's journal, newest first. */
-export const ItemTastings = memo(({ itemId, header }: Props): ReactElement => {
+export const ItemTastings = memo(({ itemId, header, onScroll }: Props): ReactElement => {
   const open = useOpenTasting();
   const tastings = useTastings(itemId);
   const loaded = useSelect(state => state.historyLoaded);
@@ -86,6 +87,7 @@ export const ItemTastings = memo(({ itemId, header }: Props): ReactElement => {
       keyExtractor={idOf}
       renderItem={({ item }) => <TastingCard tasting={item} productionYear={year} onOpen={open} />}
       ListHeaderComponent={top}
+      onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
     />
   );
 });

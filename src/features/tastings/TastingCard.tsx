@@ -8,7 +8,7 @@ import { Card } from '../../shared/ui/Card';
 import { Row } from '../../shared/ui/Row';
 import { spoken } from '../../shared/ui/spoken';
 import { Text } from '../../shared/ui/Text';
-import { Stars, starsLabel } from './Stars';
+import { Stars, starsLabel } from '../../shared/ui/Stars';
 import type { OpenTasting } from './useOpenTasting';
 
 interface Props {

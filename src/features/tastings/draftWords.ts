@@ -5,7 +5,7 @@ import type { Item } from '../../shared/domain/records/item';
 import { cleanLine } from '../../shared/domain/text/clean';
 import { fullName, startOf } from '../../shared/domain/text/format';
 import { draftExcerpt, type DraftWords } from '../../shared/ui/form/draftQuestion';
-import { starsLabel } from './Stars';
+import { starsLabel } from '../../shared/ui/Stars';
 
 /** The rating, tags and notes of a draft, as far as it has them. */
 export function draftContents({ rating, flavorTags, notes }: Draft): string[] {

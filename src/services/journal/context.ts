@@ -1,7 +1,8 @@
 import { createContext, useContext, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import type { Day } from '../../shared/domain/days';
-import type { Reading, Tasting } from '../../shared/domain/records/entries';
+import { readingsOf, type AnyReading } from '../../shared/domain/humidity/readings';
+import type { Tasting } from '../../shared/domain/records/entries';
 import type { Item } from '../../shared/domain/records/item';
 import { entriesOf } from '../../shared/domain/records/records';
 import { isDue } from '../../shared/domain/reminders/due';
@@ -53,8 +54,10 @@ export function useTastings(itemId: string): readonly Tasting[] {
   return useSelect(state => entriesOf(state.tastings, itemId));
 }
 
-export function useReadings(itemId: string): readonly Reading[] {
-  return useSelect(state => entriesOf(state.readings, itemId));
+export function useReadings(itemId: string): readonly AnyReading[] {
+  const readings = useSelect(state => state.readings);
+  const rounds = useSelect(state => state.rounds);
+  return useMemo(() => readingsOf({ readings, rounds }, itemId), [readings, rounds, itemId]);
 }
 
 /** The items that are due for a check. */

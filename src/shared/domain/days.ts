@@ -15,6 +15,8 @@ export const FIRST_DAY: Day = `${FIRST_YEAR}-01-01`;
 const DAY_FORMAT = 'YYYY-MM-DD';
 
 // UTC has every day and no daylight saving, so it serves as a calendar without a zone.
+const midnightUtc = (day: Day): Instant =>
+  Date.UTC(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
 const onCalendar = (day: Day): moment.Moment => moment.utc(day, DAY_FORMAT);
 
 /** The local day of an instant. Runs for every aging item at each sync, where moment is too slow. */
@@ -28,8 +30,7 @@ export function dayOf(instant: Instant): Day {
 export function isDay(text: string): boolean {
   if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
   const date = Number(text.slice(8));
-  const monthIndex = Number(text.slice(5, 7)) - 1;
-  return date <= 28 || new Date(Date.UTC(yearOf(text), monthIndex, date)).getUTCDate() === date;
+  return date <= 28 || new Date(midnightUtc(text)).getUTCDate() === date;
 }
 
 /** A day for a date picker. Noon, since some zones skip midnight when their clocks change. */
@@ -43,6 +44,15 @@ export function yearOf(day: Day): number {
 
 export function formatDay(day: Day, format: string = 'MMM D, YYYY'): string {
   return onCalendar(day).format(format);
+}
+
+/** The local time of an instant, as "6:40 PM". */
+export function formatTime(instant: Instant): string {
+  return moment(instant).format('h:mm A');
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return (midnightUtc(to) - midnightUtc(from)) / ONE_DAY;
 }
 
 /** "Mar 8", with the year only when it is not this one. */

@@ -19,7 +19,7 @@ export interface Palette {
   stars: string;
   scrim: string;
   tones: Record<'Aging' | 'Opened' | 'Finished' | 'warning' | 'tag', Tone>;
-  /** One for each year in a chart, starting again after the last. */
+  /** One for each of a chart's first years. */
   series: readonly string[];
 }
 
@@ -44,7 +44,19 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
       warning: { fill: '#FBE0D2', ink: '#8A3000' },
       tag: { fill: '#F1DFCB', ink: '#7A3E1D' },
     },
-    series: ['#7A3E1D', '#B57A14', '#557A45', '#3D6A78', '#B5573B'],
+    series: [
+      '#7A3E1D',
+      '#B57A14',
+      '#557A45',
+      '#3D6A78',
+      '#B5573B',
+      '#6B4E8A',
+      '#2F8A7C',
+      '#A8456F',
+      '#3B4F9A',
+      '#857F1F',
+      '#4A4541',
+    ],
   },
   dark: {
     background: '#17120E',
@@ -66,6 +78,18 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
       warning: { fill: '#4D2313', ink: '#FFB99A' },
       tag: { fill: '#4A2E19', ink: '#E5A56B' },
     },
-    series: ['#E5A56B', '#F3D48A', '#9CC58A', '#86B6C4', '#E08268'],
+    series: [
+      '#E5A56B',
+      '#F3D48A',
+      '#9CC58A',
+      '#86B6C4',
+      '#E08268',
+      '#B9A0DC',
+      '#5FC4B0',
+      '#E893B8',
+      '#8496E8',
+      '#BDB84A',
+      '#CFC6BB',
+    ],
   },
 };

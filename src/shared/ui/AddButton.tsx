@@ -4,9 +4,6 @@ import { FAB } from 'react-native-paper';
 import { EDGE, useTheme } from '../theme/theme';
 import { usePress } from './taps/usePress';
 
-/** The room that a list leaves at its end, so that its last row scrolls clear of the button. */
-export const ADD_BUTTON_ROOM = 76;
-
 /** The + in a tab's corner. Keep `onPress` stable: Paper's button is costly to draw. */
 export const AddButton = memo(
   ({ label, onPress }: { label: string; onPress: () => unknown }): ReactElement => {

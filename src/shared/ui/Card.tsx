@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { EDGE, makeStyles, RADIUS } from '../theme/theme';
 import { Touch } from './Touch';
@@ -22,7 +23,7 @@ export function Card({ children, style, onPress, label }: Props): ReactElement {
 }
 
 export function Divider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  return <PaperDivider bold />;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -36,5 +37,4 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  divider: { height: 1, backgroundColor: colors.divider },
 }));

@@ -1,32 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EDGE, makeStyles, RADIUS, TOUCH, useTheme } from '../theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch, type TouchProps } from './Touch';
 
 const MARK = 14;
 const MARK_GAP = 2;
 
-interface Props extends Pick<TouchProps, 'role' | 'style' | 'aria-label'> {
+interface Props extends Pick<TouchProps, 'role' | 'style'> {
   label: string;
   onPress: () => void;
   /** Left out for a chip that acts instead of being chosen. */
   selected?: boolean;
-  mark?: IconName;
   /** For a chip whose width is set by a grid. */
   snug?: boolean;
 }
 
 /** Keeps room for its mark, so that choosing one never moves its neighbors. */
-export function Chip({
-  label,
-  selected,
-  mark = 'check',
-  snug,
-  style,
-  ...props
-}: Props): ReactElement {
+export function Chip({ label, selected, snug, style, ...props }: Props): ReactElement {
   const styles = useStyles();
   const { colors, textScale } = useTheme();
   const restingInk = selected === undefined ? 'primary' : 'text';
@@ -39,7 +31,7 @@ export function Chip({
       style={[styles.target, style]}
     >
       <View style={[styles.chip, { paddingHorizontal }, selected && styles.selected]}>
-        {selected && <Icon name={mark} size={MARK * textScale} color={colors.onPrimary} />}
+        {selected && <Icon name="check" size={MARK * textScale} color={colors.onPrimary} />}
         <Text variant="detail" ink={selected ? 'onPrimary' : restingInk} numberOfLines={1}>
           {label}
         </Text>
@@ -73,7 +65,7 @@ export function ChipStrip({ label, role, children }: StripProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { minHeight: TOUCH, minWidth: TOUCH, paddingVertical: 4 },
+  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', paddingVertical: 4 },
   chip: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,24 +1,46 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type Ref, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { EDGE } from '../theme/theme';
 
-// Left on, a row that is added at the top would arrive out of sight.
+// By default the list holds its rows in place, and a row that is added at the top would arrive out of sight.
 const LET_ROWS_MOVE = { disabled: true };
 // The phones' default. The browser's is double, and a search or sort draws all of it again.
 const DRAWN_AHEAD = 250;
 
+interface Props<T> extends FlashListProps<T> {
+  ref?: Ref<FlashListRef<T>>;
+  /** Leaves room at the end, so that the last row scrolls clear of the + button. */
+  underAddButton?: boolean;
+}
+
 /** Draws only the rows in view. Rows are reused for other records, so they hold no state. */
-export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
+export function List<T>({ underAddButton, ...props }: Props<T>): ReactElement {
   return (
     <FlashList
       drawDistance={DRAWN_AHEAD}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={underAddButton ? styles.longContent : styles.content}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: EDGE, paddingBottom: 4 } });
+/** The ref for a list that goes to its top at a tap on its tab, or at a new `narrowing`. */
+export function useListRef<T>(narrowing?: string): RefObject<FlashListRef<T> | null> {
+  const list = useRef<FlashListRef<T>>(null);
+  const shown = useRef(narrowing);
+  useScrollToTop(list);
+  useLayoutEffect(() => {
+    if (shown.current !== narrowing) list.current?.scrollToTop({ animated: false });
+    shown.current = narrowing;
+  }, [narrowing]);
+  return list;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: EDGE, paddingBottom: 4 },
+  longContent: { paddingHorizontal: EDGE, paddingBottom: 76 },
+});

@@ -9,7 +9,7 @@ import { Touch } from './Touch';
 interface Props {
   label: string;
   /** Beside the label if it fits, else under it. */
-  note: string;
+  note?: string;
   strong?: boolean;
   on: boolean;
   onChange: (on: boolean) => void;
@@ -27,9 +27,11 @@ export function SwitchRow({ label, note, strong, on, onChange }: Props): ReactEl
     >
       <Row wrap baseline style={styles.words}>
         <Text variant={strong ? 'strong' : 'body'}>{label}</Text>
-        <Text variant="detail" ink="muted">
-          {note}
-        </Text>
+        {note !== undefined && (
+          <Text variant="detail" ink="muted">
+            {note}
+          </Text>
+        )}
       </Row>
       <View aria-hidden style={styles.toggle}>
         <Toggle on={on} />

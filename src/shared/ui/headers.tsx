@@ -9,28 +9,31 @@ import { Text } from './Text';
 interface TitleProps {
   title?: string;
   subtitle?: string;
+  /** Actions at the far end. */
+  children?: ReactNode;
 }
 
 /** The large title at the top of a tab. */
-export function TabTitle({ title, subtitle }: TitleProps): ReactElement {
+export function TabTitle({ title, subtitle, children }: TitleProps): ReactElement {
   return (
-    <View style={styles.tabTitle}>
-      <Text variant="title" role="heading">
-        {title}
-      </Text>
-      {subtitle !== undefined && (
-        <Text variant="detail" ink="muted" aria-live="polite">
-          {subtitle}
+    <Row wrap spread style={styles.tabTitle}>
+      <View style={styles.tabWords}>
+        <Text variant="title" role="heading">
+          {title}
         </Text>
-      )}
-    </View>
+        {subtitle !== undefined && (
+          <Text variant="detail" ink="muted" aria-live="polite">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Row>
   );
 }
 
 interface BarProps extends TitleProps {
   exit?: 'Back' | 'Cancel';
-  /** Actions at the far end. */
-  children?: ReactNode;
 }
 
 /** The bar at the top of a screen that covers the tabs. */
@@ -45,7 +48,7 @@ export function TopBar({ exit = 'Back', title, subtitle, children }: BarProps): 
       />
       <View style={styles.barTitle}>
         {title !== undefined && (
-          <Text variant="name" role="heading">
+          <Text variant="name" role="heading" numberOfLines={1}>
             {title}
           </Text>
         )}
@@ -62,6 +65,7 @@ export function TopBar({ exit = 'Back', title, subtitle, children }: BarProps): 
 
 const styles = StyleSheet.create({
   tabTitle: { paddingHorizontal: EDGE, paddingTop: 16, paddingBottom: 8 },
+  tabWords: { flexGrow: 1, flexBasis: 150 },
   bar: { minHeight: 56, paddingHorizontal: 4, paddingTop: 8, paddingBottom: 4 },
   barTitle: { flex: 1 },
   subtitle: { marginRight: 12 },

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { findInsights } from '../../../src/features/insights/insights';
-import { countTags } from '../../../src/shared/domain/records/flavors';
 import { byId } from '../../support/maps';
 import { anItem, aTasting } from '../../support/records';
 import { CATEGORIES, SEEDED, someTags, someTastings, TAGS } from './arbitraries';
@@ -42,30 +41,34 @@ function listed(boxes, label) {
     .sort((a, b) => b.score - a.score || (key(a) < key(b) ? -1 : 1));
 }
 
-function bestRated(boxes) {
+const onHand = ({ item }) => item.stage !== 'Finished' && item.quantity > 0;
+
+function bestRated(boxes, labels = LABELS) {
   let best = null;
-  for (const label of LABELS) {
+  for (const label of labels) {
     const ratings = boxes
       .flatMap(box => box.tastings)
       .filter(({ flavorTags }) => flavorTags.some(tag => CATEGORIES[label].includes(tag)))
       .flatMap(({ rating }) => rating ?? []);
     if (ratings.length < 2) continue;
     const mean = ratings.reduce((a, b) => a + b) / ratings.length;
-    if (!best || mean > best.mean || (mean === best.mean && ratings.length > best.ratings.length)) {
-      best = { label, mean, ratings };
-    }
+    const rank = [mean, Math.sign(listed(boxes.filter(onHand), label).length), ratings.length];
+    const decides = rank.findIndex((value, index) => value !== best?.rank[index]);
+    if (!best || rank[decides] > best.rank[decides]) best = { label, mean, rank };
   }
   return best;
 }
 
 const scored = matches => matches.map(({ item, count, total }) => ({ item, score: count / total }));
 
-test('a profile counts each tag as often as it occurs', () => {
-  forAnyHumidor(boxes => {
-    for (const box of boxes) {
-      const counts = [...countTags([box.item, ...box.tastings])];
-      const spelledOut = counts.flatMap(([tag, count]) => Array(count).fill(tag));
-      expect(spelledOut.sort()).toEqual(profile(box).sort());
+test("a match counts each of the item's and its tastings' tags as often as it occurs", () => {
+  forAnyHumidor((boxes, { categories }) => {
+    for (const { category, matches } of categories) {
+      for (const { item, count, total } of matches) {
+        const tags = profile(boxes.find(box => box.item === item));
+        const own = tags.filter(tag => CATEGORIES[category.label].includes(tag));
+        expect([count, total]).toEqual([own.length, tags.length]);
+      }
     }
   });
 });
@@ -87,12 +90,19 @@ test('every tagged item is listed or counted as unplaced', () => {
 });
 
 test('the best-rated category has the highest mean, and Try next comes from it', () => {
-  forAnyHumidor((boxes, { best }) => {
-    const expected = bestRated(boxes);
-    const onHand = boxes.filter(({ item }) => item.stage !== 'Finished' && item.quantity > 0);
-    expect(best && [best.category.label, best.average, scored(best.tryNext)]).toEqual(
-      expected && [expected.label, expected.mean, listed(onHand, expected.label)],
+  forAnyHumidor((boxes, { best, nextBest }) => {
+    const toTry = label => listed(boxes.filter(onHand), label);
+    const first = bestRated(boxes);
+    const firstWithSome = bestRated(
+      boxes,
+      LABELS.filter(label => toTry(label).length > 0),
     );
+    const expected = [first, firstWithSome?.label === first?.label ? null : firstWithSome];
+    expect(
+      [best, nextBest].map(
+        each => each && [each.category.label, each.average, scored(each.tryNext)],
+      ),
+    ).toEqual(expected.map(each => each && [each.label, each.mean, toTry(each.label)]));
   });
 });
 

@@ -41,3 +41,10 @@ test('a first letter is not crowded out by values that only contain it', () => {
   expect(offered('brand', [...used, ...used, 'Ashton'], 'a')[0]).toBe('Ashton');
   expect(offered('country', [], 'c').slice(0, 3)).toEqual(['Cuba', 'Costa Rica', 'Nicaragua']);
 });
+
+test("line suggestions start with the chosen brand's, however little used", () => {
+  const others = [...'ABCDEFG'].flatMap(line => Array(2).fill({ brand: 'Oliva', line }));
+  const own = ['Uno', 'Dos', 'Tres'].map(line => ({ brand: 'Padrón', line }));
+  const known = valuesToSuggest([...others, ...own].map(anItem), 'line', 'padron');
+  expect(suggest(known, '')).toEqual(['Dos', 'Tres', 'Uno', 'A', 'B', 'C']);
+});

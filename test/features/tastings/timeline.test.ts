@@ -1,13 +1,11 @@
 /**
  * @jest-environment ./test/setup/zoneEnvironment.js
  */
-import { timelineRows } from '../../../src/features/tastings/timeline/timelineRows';
+import { newestFirst, timelineRows } from '../../../src/features/tastings/timeline/timelineRows';
 import { formatDay } from '../../../src/shared/domain/days';
 import { byItem } from '../../support/maps';
 import { aTasting } from '../../support/records';
 import { inEachZone } from '../../support/zones';
-
-const FORMATS = { year: 'YYYY', month: 'MMMM' };
 
 const TASTINGS = byItem([
   aTasting({ id: 'eve', itemId: 'a', tastedOn: '2025-12-31' }),
@@ -17,22 +15,22 @@ const TASTINGS = byItem([
   aTasting({ id: 'backdated', itemId: 'a', tastedOn: '2025-12-01' }),
 ]);
 
+const { rows, headings } = timelineRows(newestFirst(TASTINGS));
+
 inEachZone(() => {
-  test('tastings of all items come newest first, under year and month headings', () => {
-    const lines = timelineRows(TASTINGS).map(row =>
-      row.heading ? formatDay(row.day, FORMATS[row.heading]) : row.id,
-    );
+  test('tastings of all items come newest first, under a heading for each month', () => {
+    const lines = rows.map(row => (row.day ? formatDay(row.day, 'MMMM YYYY') : row.id));
     expect(lines.join(' ')).toBe(
-      '2026 January evening morning 2025 December eve backdated January oldest',
+      'January 2026 evening morning December 2025 eve backdated January 2025 oldest',
     );
+    expect(headings).toEqual([0, 3, 6]);
   });
 });
 
 test('no two rows share an id', () => {
-  const rows = timelineRows(TASTINGS);
   expect(new Set(rows.map(row => row.id)).size).toBe(rows.length);
 });
 
 test('no tastings give no headings', () => {
-  expect(timelineRows(new Map())).toEqual([]);
+  expect(timelineRows([])).toEqual({ rows: [], headings: [] });
 });

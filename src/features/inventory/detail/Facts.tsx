@@ -7,6 +7,8 @@ import { Card, Divider } from '../../../shared/ui/Card';
 import { Row } from '../../../shared/ui/Row';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Text } from '../../../shared/ui/Text';
+import { TextButton } from '../../../shared/ui/TextButton';
+import { useOpenItemForm } from '../form/useOpenItemForm';
 
 interface GroupProps {
   title: string;
@@ -14,8 +16,9 @@ interface GroupProps {
   children?: ReactNode;
 }
 
-function Group({ title, facts, children }: GroupProps): ReactElement {
-  const known = Object.entries(facts).filter(([, value]) => value !== null);
+function Group({ title, facts, children }: GroupProps): ReactElement | null {
+  const known = Object.entries(facts).filter(([, value]) => value);
+  if (known.length === 0 && !children) return null;
   return (
     <>
       <SectionLabel>{title}</SectionLabel>
@@ -32,13 +35,14 @@ function Group({ title, facts, children }: GroupProps): ReactElement {
         </Row>
       )}
       {children}
-      {known.length === 0 && !children && <Text ink="muted">Not recorded</Text>}
+      <Divider />
     </>
   );
 }
 
-/** What the cigar is: its origin and composition. */
+/** What the cigar is: its origin, composition and notes. A part with nothing set takes no room. */
 export function Facts({ item }: { item: Item }): ReactElement {
+  const openItemForm = useOpenItemForm();
   const strength = item.strength && strengthLabel(item.strength);
   return (
     <Card>
@@ -46,18 +50,31 @@ export function Facts({ item }: { item: Item }): ReactElement {
         title="Origin"
         facts={{ Country: item.country, Year: item.productionYear, Factory: item.factory }}
       />
-      <Divider />
       <Group
         title="Composition"
         facts={{ Wrapper: item.wrapper, Binder: item.binder, Strength: strength }}
       >
         {item.flavorTags.length > 0 && <TagBadges tags={item.flavorTags} />}
       </Group>
+      {!!item.notes && (
+        <>
+          <Text>{item.notes}</Text>
+          <Divider />
+        </>
+      )}
+      <View style={styles.action}>
+        <TextButton
+          label="Add another like this"
+          icon="plus-box-multiple-outline"
+          onPress={() => openItemForm(item.id)}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   facts: { alignItems: 'flex-start', marginTop: -4 },
+  action: { marginVertical: -8 },
   fact: { maxWidth: '100%' },
 });

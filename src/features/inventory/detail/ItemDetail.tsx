@@ -1,5 +1,5 @@
-import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { useIsGone, useJournal } from '../../../services/journal/context';
+import { useCallback, useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useIsGone, useJournal, useSelect } from '../../../services/journal/context';
 import { readingsOf } from '../../../shared/domain/humidity/readings';
 import { entriesOf } from '../../../shared/domain/records/records';
 import { listCounts } from '../../../shared/domain/text/format';
@@ -9,21 +9,38 @@ import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { TopBar } from '../../../shared/ui/headers';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
-import { useOpenItemForm } from '../form/useOpenItemForm';
 import { Overview, type OverviewProps } from './Overview';
+
+/** About the height of the name at the top of the list. */
+const NAME_HEIGHT = 36;
 
 interface Props extends OverviewProps {
   /** The item's tastings, drawn by that feature. It scrolls `header` along with them. */
-  Tastings: ComponentType<{ itemId: string; header: ReactElement }>;
+  Tastings: ComponentType<{
+    itemId: string;
+    header: ReactElement;
+    onScroll: (top: number) => void;
+  }>;
   onAddTasting: () => void;
 }
 
-export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): ReactElement {
+export function ItemDetail({
+  itemId,
+  Check,
+  Readings,
+  Tastings,
+  onAddTasting,
+}: Props): ReactElement {
   const journal = useJournal();
   const navigation = useStack();
-  const openItemForm = useOpenItemForm();
+  const [scrolled, setScrolled] = useState(false);
+  const onScroll = useCallback((top: number) => setScrolled(top > NAME_HEIGHT), []);
+  const name = useSelect(state => state.items.get(itemId)?.name);
   const { confirm, attempt } = useFeedback();
-  const overview = useMemo(() => <Overview itemId={itemId} Check={Check} />, [itemId, Check]);
+  const overview = useMemo(
+    () => <Overview itemId={itemId} Check={Check} Readings={Readings} />,
+    [itemId, Check, Readings],
+  );
   useLeaveWhen(useIsGone(itemId));
 
   async function remove(): Promise<void> {
@@ -35,7 +52,7 @@ export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): Re
     });
     const sure = await confirm({
       title: 'Delete this item?',
-      message: `This deletes ${state.items.get(itemId)?.name}${history && ` and its ${history}`}.`,
+      message: `This deletes ${name}${history && ` and its ${history}`}.`,
       yes: 'Delete',
     });
     if (sure) await attempt(journal.deleteItem(itemId));
@@ -43,12 +60,7 @@ export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): Re
 
   return (
     <Screen footer={<Button label="Add tasting" icon="plus" onPress={onAddTasting} />}>
-      <TopBar>
-        <IconButton
-          label="Add another like this"
-          icon="plus-box-multiple-outline"
-          onPress={() => openItemForm(itemId)}
-        />
+      <TopBar title={scrolled ? name : undefined}>
         <IconButton
           label="Edit"
           icon="pencil-outline"
@@ -56,7 +68,7 @@ export function ItemDetail({ itemId, Check, Tastings, onAddTasting }: Props): Re
         />
         <IconButton label="Delete" icon="trash-can-outline" onPress={remove} />
       </TopBar>
-      <Tastings itemId={itemId} header={overview} />
+      <Tastings itemId={itemId} header={overview} onScroll={onScroll} />
     </Screen>
   );
 }

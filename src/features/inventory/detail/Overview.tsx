@@ -1,19 +1,17 @@
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useItem, useJournal, useToday } from '../../../services/journal/context';
-import { formatDay, timeBetween, type Day } from '../../../shared/domain/days';
+import { formatDay, timeBetween } from '../../../shared/domain/days';
 import { STAGES, type Item, type Stage } from '../../../shared/domain/records/item';
-import { brandAndLine } from '../../../shared/domain/text/format';
+import { brandAndLine, dotted } from '../../../shared/domain/text/format';
 import { makeStyles } from '../../../shared/theme/theme';
 import { Card, Divider } from '../../../shared/ui/Card';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { Row } from '../../../shared/ui/Row';
-import { SectionLabel } from '../../../shared/ui/SectionLabel';
 import { Segmented } from '../../../shared/ui/Segmented';
 import { Text } from '../../../shared/ui/Text';
 import { useStageQuestions } from '../stageQuestions';
 import { Facts } from './Facts';
-import { LatestReadings } from './LatestReadings';
 import { Stepper } from './Stepper';
 
 /** A longer name would fill the screen at the title's size. */
@@ -33,29 +31,34 @@ function StageControl({ item }: { item: Item }): ReactElement {
   return <Segmented label="Stage" options={STAGES} value={item.stage} onChoose={move} />;
 }
 
-function TimeInHumidor({ since }: { since: Day }): ReactElement {
+function Purchase({ item: { purchaseDate, priceEach } }: { item: Item }): ReactElement | null {
+  const today = useToday();
+  const line = dotted(
+    purchaseDate && `Bought ${formatDay(purchaseDate)}`,
+    purchaseDate && timeBetween(purchaseDate, today),
+    priceEach && `${priceEach} each`,
+  );
+  if (line === '') return null;
   return (
-    <View accessible style={useStyles().time}>
-      <Text variant="strong">{timeBetween(since, useToday())}</Text>
-      <Text variant="detail" ink="muted">
-        since {formatDay(since)}
-      </Text>
-    </View>
+    <Text variant="detail" ink="muted">
+      {line}
+    </Text>
   );
 }
 
 export interface OverviewProps {
   itemId: string;
-  /** The item's reminder, drawn by that feature. */
+  /** The item's reminder and its humidity, each drawn by its own feature. */
   Check: ComponentType<{ item: Item }>;
+  Readings: ComponentType<{ itemId: string }>;
 }
 
 /** All of the detail screen that stands above the tastings. */
-export function Overview({ itemId, Check }: OverviewProps): ReactElement | null {
+export function Overview({ itemId, Check, Readings }: OverviewProps): ReactElement | null {
   const styles = useStyles();
   const item = useItem(itemId);
   if (!item) return null;
-  const maker = brandAndLine(item);
+  const maker = dotted(brandAndLine(item), item.vitola);
   return (
     <>
       <View style={styles.head}>
@@ -73,20 +76,23 @@ export function Overview({ itemId, Check }: OverviewProps): ReactElement | null 
       </View>
       <Facts item={item} />
       <Card>
-        <View>
-          <SectionLabel>Storage</SectionLabel>
+        <View style={styles.stock}>
           <Row wrap spread>
-            {item.purchaseDate ? (
-              <TimeInHumidor since={item.purchaseDate} />
-            ) : (
+            <View accessible style={styles.onHand}>
               <Text variant="strong">On hand</Text>
-            )}
+              {!!item.location && (
+                <Text variant="detail" ink="muted">
+                  in {item.location}
+                </Text>
+              )}
+            </View>
             <Stepper item={item} />
           </Row>
+          <Purchase item={item} />
         </View>
         <Check item={item} />
         <Divider />
-        <LatestReadings itemId={itemId} pct={item.humidityPct} />
+        <Readings itemId={itemId} />
       </Card>
     </>
   );
@@ -94,6 +100,7 @@ export function Overview({ itemId, Check }: OverviewProps): ReactElement | null 
 
 const useStyles = makeStyles(({ textScale }) => ({
   head: { gap: 12, marginBottom: 12 },
+  stock: { gap: 4 },
   // On a narrow screen it wraps, and leaves the stepper its place.
-  time: { flexGrow: 1, flexBasis: 104 * textScale, maxWidth: '100%' },
+  onHand: { flexGrow: 1, flexBasis: 104 * textScale, maxWidth: '100%' },
 }));

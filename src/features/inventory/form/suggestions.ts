@@ -2,7 +2,7 @@ import { compare, groupBy } from '../../../shared/collections';
 import type { TypedField } from '../../../shared/domain/records/drafts';
 import type { Item } from '../../../shared/domain/records/item';
 import { spellingKey } from '../../../shared/domain/text/fold';
-import { matcher, searchable, type Searchable } from '../../../shared/domain/text/search';
+import { hasAll, searchText, searchWords } from '../../../shared/domain/text/search';
 
 const CIGAR_COUNTRIES = [
   'Nicaragua',
@@ -28,7 +28,7 @@ const MOST_SUGGESTIONS = 6;
 export interface KnownValue {
   value: string;
   key: string;
-  text: Searchable;
+  text: string;
   items: Item[];
 }
 
@@ -46,7 +46,7 @@ export function knownValues(
     groupBy(spellings, ([value]) => spellingKey(value)),
     ([key, group]): KnownValue => {
       const [[value]] = group;
-      return { value, key, text: searchable(value), items: group.flatMap(([, some]) => some) };
+      return { value, key, text: searchText(value), items: group.flatMap(([, some]) => some) };
     },
   ).sort((a, b) => b.items.length - a.items.length);
 }
@@ -72,11 +72,10 @@ export function itemsWith(known: readonly KnownValue[], typed: string): Item[] {
 
 /** Values with a word that begins as typed lead, or one letter would bring the same few each time. */
 export function suggest(known: readonly KnownValue[], typed: string): string[] {
-  const matches = matcher(typed);
-  const [start] = searchable(typed).words.split(' ');
-  const leads = ({ text }: KnownValue): number => Number(` ${text.words}`.includes(` ${start}`));
+  const words = searchWords(typed);
+  const leads = ({ text }: KnownValue): number => Number(hasAll(text, words, 'atWordStart'));
   return known
-    .filter(({ value, text }) => value !== typed.trim() && matches(text))
+    .filter(({ value, text }) => value !== typed.trim() && hasAll(text, words, 'anywhere'))
     .sort((a, b) => leads(b) - leads(a))
     .slice(0, MOST_SUGGESTIONS)
     .map(({ value }) => value);

@@ -9,18 +9,18 @@ import { countOf, dotted, partOf } from '../../../shared/domain/text/format';
 import { EDGE } from '../../../shared/theme/theme';
 import { AddButton } from '../../../shared/ui/AddButton';
 import { Button } from '../../../shared/ui/Button';
-import { EmptyState } from '../../../shared/ui/EmptyState';
+import { EmptyState, Loading } from '../../../shared/ui/EmptyState';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { TabTitle } from '../../../shared/ui/headers';
 import { useInView } from '../../../shared/ui/inView';
 import { Row } from '../../../shared/ui/Row';
 import { Screen } from '../../../shared/ui/Screen';
+import { SearchBox } from '../../../shared/ui/SearchBox';
 import { TextButton } from '../../../shared/ui/TextButton';
 import { useOpenItemForm } from '../form/useOpenItemForm';
 import { FilterChips } from './FilterChips';
 import { useInventoryView, WHOLE_INVENTORY } from './inventoryView';
 import { ItemList } from './ItemList';
-import { SearchBox } from './SearchBox';
 import { SortButton } from './SortButton';
 import { useInventory } from './useInventory';
 
@@ -32,16 +32,19 @@ function totals(shown: readonly Item[], total: number): string {
 interface Props {
   /** Other features' ways to fill an empty humidor. */
   waysIn: ReactNode;
+  /** The button for a round, drawn by that feature. */
+  logHumidity: ReactNode;
 }
 
-export function InventoryScreen({ waysIn }: Props): ReactElement {
+export function InventoryScreen({ waysIn, logHumidity }: Props): ReactElement {
   const journal = useJournal();
   const { attempt } = useFeedback();
   const inView = useInView();
   const view = useInventoryView();
   const { query, filter, savedId } = useStore(view);
   const sort = useSelect(state => state.flags.sort);
-  const { total, found, due } = useInventory(query);
+  const { total, found, rows, due } = useInventory(query, filter);
+  const waiting = useSelect(state => sort === 'rating' && !state.historyLoaded);
   const shown = found[filter];
   const addItem = useOpenItemForm();
 
@@ -70,7 +73,9 @@ export function InventoryScreen({ waysIn }: Props): ReactElement {
 
   return (
     <Screen aboveTabs>
-      <TabTitle title="Inventory" subtitle={totals(shown, total)} />
+      <TabTitle title="Inventory" subtitle={totals(shown, total)}>
+        {logHumidity}
+      </TabTitle>
       <View style={styles.controls}>
         <Row>
           <SearchBox query={query} onChange={typed => view.setState({ query: typed })} />
@@ -92,7 +97,11 @@ export function InventoryScreen({ waysIn }: Props): ReactElement {
       </View>
       {shown.length > 0 ? (
         <>
-          <ItemList items={shown} due={due} narrowing={[query, filter, sort].join()} />
+          {waiting ? (
+            <Loading />
+          ) : (
+            <ItemList rows={rows} due={due} narrowing={[query, filter, sort].join()} />
+          )}
           <AddButton label="Add item" onPress={addItem} />
         </>
       ) : (

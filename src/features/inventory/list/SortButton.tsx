@@ -10,6 +10,7 @@ const WORDS: Record<Sort, { short: string; full: string; order: string }> = {
   name: { short: 'Name', full: 'Name', order: 'A to Z' },
   purchaseDate: { short: 'Purchased', full: 'Purchase date', order: 'newest first' },
   productionYear: { short: 'Year', full: 'Production year', order: 'oldest first' },
+  rating: { short: 'Rating', full: 'Rating', order: 'highest first' },
 };
 
 export const SortButton = memo((): ReactElement => {

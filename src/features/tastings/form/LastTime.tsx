@@ -17,7 +17,7 @@ import { spoken } from '../../../shared/ui/spoken';
 import { Text } from '../../../shared/ui/Text';
 import { TextButton } from '../../../shared/ui/TextButton';
 import { Touch } from '../../../shared/ui/Touch';
-import { starsLabel } from '../Stars';
+import { starsLabel } from '../../../shared/ui/Stars';
 
 interface Props {
   control: FormControl<TastingInput>;

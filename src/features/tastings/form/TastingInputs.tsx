@@ -2,8 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
-import type { FormIdentity, TastingInput } from '../../../shared/domain/records/drafts';
+import type { TastingInput } from '../../../shared/domain/records/drafts';
 import { TASTING_LABELS } from '../../../shared/domain/records/entries';
+import type { StackParams } from '../../../shared/navigation';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
 import { NotesField } from '../../../shared/ui/form/NotesField';
@@ -13,12 +14,12 @@ import { NAME_KEYBOARD, TextField } from '../../../shared/ui/form/TextField';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
 import { Row } from '../../../shared/ui/Row';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
-import { StarPicker } from '../Stars';
+import { StarPicker } from '../../../shared/ui/Stars';
 import { LastTime } from './LastTime';
 
 interface Props {
   control: FormControl<TastingInput>;
-  identity: FormIdentity;
+  identity: StackParams['TastingForm'];
 }
 
 export const TastingInputs = memo(({ control, identity }: Props): ReactElement => (
@@ -28,6 +29,7 @@ export const TastingInputs = memo(({ control, identity }: Props): ReactElement =
         <TextField
           {...NAME_KEYBOARD}
           control={control}
+          autoFocus={identity.name === ''}
           name="name"
           label={ITEM_FIELDS.name.label}
         />

@@ -1,53 +1,54 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSelect } from '../../../services/journal/context';
 import { formatDay } from '../../../shared/domain/days';
 import type { Tasting } from '../../../shared/domain/records/entries';
+import type { Item } from '../../../shared/domain/records/item';
+import type { SearchWord } from '../../../shared/domain/text/search';
 import { makeStyles } from '../../../shared/theme/theme';
-import { TagBadges } from '../../../shared/ui/Badge';
-import { Card } from '../../../shared/ui/Card';
-import { Row } from '../../../shared/ui/Row';
 import { spoken } from '../../../shared/ui/spoken';
+import { starsLabel } from '../../../shared/ui/Stars';
+import { TastingSummary } from '../../../shared/ui/TastingSummary';
 import { Text } from '../../../shared/ui/Text';
-import { Stars, starsLabel } from '../Stars';
 import type { OpenTasting } from '../useOpenTasting';
+import { excerpt } from './excerpt';
 
 interface Props {
   tasting: Tasting;
+  item: Item;
+  /** What is searched for, which the row marks in its notes. */
+  words: readonly SearchWord[];
   onOpen: OpenTasting;
 }
 
-export const TimelineRow = memo(({ tasting, onOpen }: Props): ReactElement => {
+export const TimelineRow = memo(({ tasting, item, words, onOpen }: Props): ReactElement => {
   const styles = useStyles();
   const { id, itemId, tastedOn, rating, flavorTags } = tasting;
-  const name = useSelect(state => state.items.get(itemId)?.name ?? null);
+  const notes = excerpt(tasting.notes ?? '', words);
+  const label = spoken(
+    ...[item.name, item.brand, item.line, formatDay(tastedOn), rating && starsLabel(rating)],
+    ...flavorTags,
+    notes.map(part => part.text).join(''),
+  );
   return (
-    <Card
-      label={spoken(name, formatDay(tastedOn), rating && starsLabel(rating), ...flavorTags)}
+    <TastingSummary
+      item={item}
+      tasting={tasting}
+      day={formatDay(tastedOn, 'MMM D')}
+      label={label}
       onPress={() => onOpen({ itemId, tastingId: id })}
-      style={styles.card}
     >
-      <View style={styles.day}>
-        <Text variant="name">{formatDay(tastedOn, 'D')}</Text>
-        <Text variant="small" ink="muted">
-          {formatDay(tastedOn, 'ddd')}
-        </Text>
-      </View>
-      <View style={styles.tasting}>
-        <Row wrap spread>
-          <Text variant="name" numberOfLines={2}>
-            {name}
+      {notes.map(({ text, marked }, index) =>
+        marked ? (
+          <Text key={index} variant="detailStrong" style={styles.marked}>
+            {text}
           </Text>
-          <Stars rating={rating} />
-        </Row>
-        <TagBadges tags={flavorTags} />
-      </View>
-    </Card>
+        ) : (
+          text
+        ),
+      )}
+    </TastingSummary>
   );
 });
 
-const useStyles = makeStyles(({ textScale }) => ({
-  card: { flexDirection: 'row', gap: 12, marginBottom: 8, paddingLeft: 12 },
-  day: { width: 30 * textScale, alignItems: 'center' },
-  tasting: { flex: 1, gap: 6 },
+const useStyles = makeStyles(({ colors }) => ({
+  marked: { backgroundColor: colors.tones.Aging.fill },
 }));

@@ -1,66 +1,152 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelectInView } from '../../../services/journal/context';
-import { idOf } from '../../../shared/collections';
+import { useSelect, useSelectInView } from '../../../services/journal/context';
+import { idOf, type ById } from '../../../shared/collections';
 import { formatDay } from '../../../shared/domain/days';
 import type { Tasting } from '../../../shared/domain/records/entries';
-import type { ByItem } from '../../../shared/domain/records/records';
+import type { Item } from '../../../shared/domain/records/item';
+import { partOf } from '../../../shared/domain/text/format';
+import { searchWords, type SearchWord } from '../../../shared/domain/text/search';
+import { reported } from '../../../shared/errors';
+import { useStack } from '../../../shared/navigation';
+import { EDGE } from '../../../shared/theme/theme';
+import { AddButton } from '../../../shared/ui/AddButton';
+import { Button } from '../../../shared/ui/Button';
 import { EmptyState, Loading } from '../../../shared/ui/EmptyState';
 import { TabTitle } from '../../../shared/ui/headers';
-import { List } from '../../../shared/ui/List';
+import { List, useListRef } from '../../../shared/ui/List';
+import { Row } from '../../../shared/ui/Row';
 import { Screen } from '../../../shared/ui/Screen';
-import { Text } from '../../../shared/ui/Text';
+import { SearchBox } from '../../../shared/ui/SearchBox';
+import { ListLabel } from '../../../shared/ui/SectionLabel';
 import { useOpenTasting } from '../useOpenTasting';
+import { prepareSearch, searchTastings } from './tastingSearch';
 import { TimelineRow } from './TimelineRow';
-import { timelineRows, type TimelineHeading } from './timelineRows';
+import { newestFirst, timelineRows, type TimelineEntry } from './timelineRows';
 
-function Heading({ heading, day }: TimelineHeading): ReactElement {
-  return heading === 'year' ? (
-    <Text variant="headline" ink="primary" role="heading" aria-level={2} style={styles.year}>
-      {formatDay(day, 'YYYY')}
-    </Text>
-  ) : (
-    <Text variant="section" ink="muted" role="heading" aria-level={3} style={styles.month}>
-      {formatDay(day, 'MMMM YYYY')}
-    </Text>
-  );
+const typeOf = (row: TimelineEntry): string => ('day' in row ? 'month' : 'tasting');
+
+/** Answers whether the notes are ready to be searched. Later changes are folded as they come. */
+function useSearchReady(tastings: readonly Tasting[], items: ById<Item>): boolean {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    prepareSearch(tastings, items).then(() => setReady(true), reported('preparing the search'));
+  }, [tastings, items]);
+  return ready;
 }
 
-const typeOf = (row: TimelineHeading | Tasting): string =>
-  'heading' in row ? row.heading : 'tasting';
+interface ListProps {
+  tastings: readonly Tasting[];
+  items: ById<Item>;
+  words: readonly SearchWord[];
+  /** When it changes, the list starts again from the top. */
+  narrowing: string;
+}
 
-function Timeline({ tastings }: { tastings: ByItem<Tasting> }): ReactElement {
+function TastingList({ tastings, items, words, narrowing }: ListProps): ReactElement {
   const open = useOpenTasting();
-  const rows = useMemo(() => timelineRows(tastings), [tastings]);
-  if (rows.length === 0) {
-    return (
-      <EmptyState
-        icon="notebook-outline"
-        title="No tastings yet"
-        message="Open an item and add a tasting to start your journal."
-      />
-    );
-  }
+  const { rows, headings } = useMemo(() => timelineRows(tastings), [tastings]);
+  const renderItem = useCallback(
+    ({ item: row, target }: { item: TimelineEntry; target: string }) => {
+      if ('day' in row) {
+        return (
+          <ListLabel pinned={target === 'StickyHeader'}>
+            {formatDay(row.day, 'MMMM YYYY')}
+          </ListLabel>
+        );
+      }
+      const item = items.get(row.itemId);
+      return item ? <TimelineRow tasting={row} item={item} words={words} onOpen={open} /> : null;
+    },
+    [items, words, open],
+  );
   return (
     <List
+      ref={useListRef<TimelineEntry>(narrowing)}
+      underAddButton
       data={rows}
+      stickyHeaderIndices={headings}
       keyExtractor={idOf}
       getItemType={typeOf}
-      renderItem={({ item: row }) =>
-        'heading' in row ? <Heading {...row} /> : <TimelineRow tasting={row} onOpen={open} />
-      }
+      renderItem={renderItem}
     />
   );
 }
 
+function Timeline(): ReactElement {
+  const navigation = useStack();
+  const items = useSelectInView(state => state.items);
+  const tastings = useSelectInView(state => state.tastings);
+  const [query, setQuery] = useState('');
+  const [timesAdded, setTimesAdded] = useState(0);
+  const all = useMemo(() => newestFirst(tastings), [tastings]);
+  const words = useMemo(() => searchWords(query), [query]);
+  const ready = useSearchReady(all, items) || words.length === 0;
+  const found = useMemo(
+    () => (ready ? searchTastings(all, items, words) : all),
+    [ready, all, items, words],
+  );
+
+  const addTasting = useCallback(() => {
+    // So that the new tasting is in sight when the form comes back.
+    setQuery('');
+    setTimesAdded(times => times + 1);
+    navigation.navigate('ChooseCigar');
+  }, [navigation]);
+
+  if (all.length === 0) {
+    return (
+      <>
+        <TabTitle title="Timeline" />
+        <EmptyState
+          icon="notebook-outline"
+          title="No tastings yet"
+          message="Add a tasting to start your journal."
+        >
+          <Button label="Add tasting" icon="plus" onPress={addTasting} />
+        </EmptyState>
+      </>
+    );
+  }
+  return (
+    <>
+      <TabTitle title="Timeline" subtitle={partOf(found.length, all.length, 'tasting')} />
+      <Row style={styles.search}>
+        <SearchBox query={query} onChange={setQuery} />
+      </Row>
+      {!ready && <Loading />}
+      {ready && found.length > 0 && (
+        <TastingList
+          tastings={found}
+          items={items}
+          words={words}
+          narrowing={`${timesAdded} ${query}`}
+        />
+      )}
+      {found.length === 0 && (
+        <EmptyState icon="magnify" title="No match" message="No tasting has all of these words." />
+      )}
+      <AddButton label="Add tasting" onPress={addTasting} />
+    </>
+  );
+}
+
 export function TimelineScreen(): ReactElement {
-  const tastings = useSelectInView(state => state.historyLoaded && state.tastings);
+  const loaded = useSelect(state => state.historyLoaded);
+  // A search does not outlive the records that it was made in.
+  const generation = useSelectInView(state => state.generation);
   return (
     <Screen aboveTabs>
-      <TabTitle title="Timeline" />
-      {tastings ? <Timeline tastings={tastings} /> : <Loading />}
+      {loaded ? (
+        <Timeline key={generation} />
+      ) : (
+        <>
+          <TabTitle title="Timeline" />
+          <Loading />
+        </>
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ year: { paddingTop: 8 }, month: { paddingVertical: 8 } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: EDGE, paddingBottom: 8 } });

@@ -1,28 +1,38 @@
 import { compare, groupBy } from '../../../shared/collections';
-import { yearOf, type Day } from '../../../shared/domain/days';
+import type { Day } from '../../../shared/domain/days';
 import { newestTastingFirst, type Tasting } from '../../../shared/domain/records/entries';
-import type { ByItem } from '../../../shared/domain/records/records';
+import { allEntries, type ByItem } from '../../../shared/domain/records/records';
 
-export interface TimelineHeading {
+export interface MonthHeading {
   id: string;
-  heading: 'year' | 'month';
-  /** A day in that year or month. */
+  /** A day in that month. */
   day: Day;
 }
 
-/** Every tasting, newest first, under year and month headings. */
-export function timelineRows(tastings: ByItem<Tasting>): (TimelineHeading | Tasting)[] {
-  const months = groupBy([...tastings.values()].flat(), tasting => tasting.tastedOn.slice(0, 7));
-  const rows: (TimelineHeading | Tasting)[] = [];
-  let year: number | undefined;
-  for (const [month, inMonth] of [...months].sort(([a], [b]) => compare(b, a))) {
-    const day = inMonth[0].tastedOn;
-    if (yearOf(day) !== year) {
-      year = yearOf(day);
-      rows.push({ id: `year ${year}`, heading: 'year', day });
+export type TimelineEntry = MonthHeading | Tasting;
+
+/** The tastings of all items, newest first. Sorting by month first is several times faster. */
+export function newestFirst(tastings: ByItem<Tasting>): Tasting[] {
+  const months = groupBy(allEntries(tastings), tasting => tasting.tastedOn.slice(0, 7));
+  const sorted = [...months].sort(([a], [b]) => compare(b, a));
+  return ([] as Tasting[]).concat(...sorted.map(([, inMonth]) => inMonth.sort(newestTastingFirst)));
+}
+
+/** Puts a heading over each month of sorted tastings, and tells where the headings are. */
+export function timelineRows(tastings: readonly Tasting[]): {
+  rows: TimelineEntry[];
+  headings: number[];
+} {
+  const rows: TimelineEntry[] = [];
+  const headings: number[] = [];
+  let month: string | undefined;
+  for (const tasting of tastings) {
+    if (month === undefined || !tasting.tastedOn.startsWith(month)) {
+      month = tasting.tastedOn.slice(0, 7);
+      headings.push(rows.length);
+      rows.push({ id: `month ${month}`, day: tasting.tastedOn });
     }
-    rows.push({ id: `month ${month}`, heading: 'month', day });
-    for (const tasting of inMonth.sort(newestTastingFirst)) rows.push(tasting);
+    rows.push(tasting);
   }
-  return rows;
+  return { rows, headings };
 }

@@ -1,6 +1,9 @@
 import { compare, oncePer, type ById } from '../../collections';
+import type { Tasting } from '../records/entries';
 import type { Item } from '../records/item';
+import { entriesOf, type ByItem } from '../records/records';
 import type { Sort } from '../records/settings';
+import { averageRating } from '../tastings/ratings';
 import { fold, withoutPunctuation } from '../text/fold';
 
 const WORD_BREAK = /[-–—.,:/_]/g;
@@ -27,15 +30,24 @@ export const itemsByName = oncePer((items: ById<Item>): readonly Item[] =>
     .map(({ item }) => item),
 );
 
-/** Purchases newest first, production years oldest first. Blanks go last, and ties by name. */
-export function sortItems(items: ById<Item>, sort: Sort): readonly Item[] {
+/** Years go oldest first, purchases and ratings highest first. Blanks go last, and ties by name. */
+export function sortItems(
+  items: ById<Item>,
+  sort: Sort,
+  tastings: ByItem<Tasting>,
+): readonly Item[] {
   const named = itemsByName(items);
   if (sort === 'name') return named;
-  const direction = sort === 'purchaseDate' ? -1 : 1;
-  return [...named].sort((first, second) => {
-    const a = first[sort];
-    const b = second[sort];
-    if (a === null || b === null) return Number(a === null) - Number(b === null);
-    return direction * compare(a, b);
-  });
+  const direction = sort === 'productionYear' ? 1 : -1;
+  return named
+    .map(item => ({
+      item,
+      value: sort === 'rating' ? averageRating(entriesOf(tastings, item.id)) : item[sort],
+    }))
+    .sort(({ value: a }, { value: b }) =>
+      a === null || b === null
+        ? Number(a === null) - Number(b === null)
+        : direction * compare(a, b),
+    )
+    .map(({ item }) => item);
 }

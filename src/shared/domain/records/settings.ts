@@ -4,7 +4,7 @@ import { oneOf, optionalText, yesOrNo } from './limits';
 export const REMINDER_INTERVALS = [30, 60, 90] as const;
 export type ReminderInterval = (typeof REMINDER_INTERVALS)[number];
 
-export const SORTS = ['name', 'purchaseDate', 'productionYear'] as const;
+export const SORTS = ['name', 'purchaseDate', 'productionYear', 'rating'] as const;
 export type Sort = (typeof SORTS)[number];
 
 export const settingsSchema = v.strictObject({

@@ -1,3 +1,4 @@
+import { oncePer } from '../../collections';
 import type { Tasting } from '../records/entries';
 
 export interface RatingTotal {
@@ -16,7 +17,7 @@ export function totalRatings(tastings: readonly Tasting[]): RatingTotal {
 }
 
 /** The mean of the tastings that are rated, or null if none is. */
-export function averageRating(tastings: readonly Tasting[]): number | null {
+export const averageRating = oncePer((tastings: readonly Tasting[]): number | null => {
   const { sum, count } = totalRatings(tastings);
   return count === 0 ? null : sum / count;
-}
+});

@@ -27,9 +27,16 @@ export function cleanLine(text: string): string | null {
   return cleanText(text)?.replace(/\s+/g, ' ') ?? null;
 }
 
-/** Turns Arabic-Indic and Persian digits into 0 to 9. Each set starts at a multiple of 16. */
+const DIGIT = /\p{Nd}/u;
+
+/** Turns other scripts' digits into 0 to 9. Each set starts at a multiple of 16, or 6 past one. */
 export function plainDigits(text: string): string {
-  return text.replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16));
+  return text.replace(/[\u0660-\uffff]/g, char => {
+    if (!DIGIT.test(char)) return char;
+    const place = char.charCodeAt(0) % 16;
+    const startsRow = DIGIT.test(String.fromCharCode(char.charCodeAt(0) - place));
+    return String(startsRow ? place : place - 6);
+  });
 }
 
 export function codePoints(text: string): number {

@@ -1,4 +1,6 @@
-// Letters that Unicode does not take apart, and the quotes that phone keyboards curl.
+import { cleanText, plainDigits } from './clean';
+
+// Letters that Unicode does not take apart, and the other shapes of quotes and of x.
 const PLAIN: Partial<Record<string, string>> = {
   ø: 'o',
   ł: 'l',
@@ -10,6 +12,10 @@ const PLAIN: Partial<Record<string, string>> = {
   ς: 'σ',
   '‘': "'",
   '’': "'",
+  ʻ: "'",
+  ʼ: "'",
+  ʹ: "'",
+  '×': 'x',
   '“': '"',
   '”': '"',
 };
@@ -18,10 +24,11 @@ const PLAIN: Partial<Record<string, string>> = {
 export function fold(text: string): string {
   const plain = /^[ -~]*$/.test(text)
     ? text.toLowerCase()
-    : text
+    : plainDigits(cleanText(text) ?? '')
+        .replace(/´/g, "'")
         .normalize('NFKD')
         .toLowerCase()
-        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[\u0300-\u036f]|\u200c|\u200d|\ufe0f/g, '')
         .replace(/[^ -~]/g, char => PLAIN[char] ?? char);
   return plain.replace(/\s+/g, ' ').trim();
 }

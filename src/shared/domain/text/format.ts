@@ -1,4 +1,4 @@
-import type { Item } from '../records/item';
+import type { Item, ItemFields } from '../records/item';
 import type { Strength } from '../records/limits';
 import { storableText } from './clean';
 
@@ -25,7 +25,7 @@ export function dotted(...parts: (string | number | null)[]): string {
   return parts.filter(part => part !== null && part !== '').join(' · ');
 }
 
-export function brandAndLine(item: Item): string {
+export function brandAndLine(item: ItemFields): string {
   return dotted(item.brand, item.line);
 }
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { readingForm } from '../../../../src/features/inventory/detail/readingForm';
+import { readingForm } from '../../../../src/features/humidity/readingForm';
 import { formatHumidity, humidityWarning } from '../../../../src/shared/domain/humidity/range';
 import { itemFieldsSchema } from '../../../../src/shared/domain/records/item';
 import { submit, submitItem } from './typing';

@@ -3,7 +3,7 @@ import {
   lastEnteredFirst,
   newestTastingFirst,
 } from '../../../../src/shared/domain/records/entries';
-import { byId } from '../../../support/maps';
+import { byId, byItem } from '../../../support/maps';
 import { anItem, aReading, aTasting } from '../../../support/records';
 
 function sorted(items, sort) {
@@ -49,4 +49,18 @@ test('tastings go by day, then the last entered first, whatever the clock said',
 test('the latest reading is the last entered, whatever the clock said', () => {
   const [first, second] = [aReading({ recordedAt: 2 }), aReading({ recordedAt: 1 })];
   expect([first, second].sort(lastEnteredFirst)).toEqual([second, first]);
+});
+
+test('by rating, the highest average comes first and the unrated last', () => {
+  const items = ['Z', 'B', 'C', 'A'].map(name => anItem({ name, id: name }));
+  const rated = [
+    ['Z', 5],
+    ['Z', 4],
+    ['B', 4],
+    ['C', 5],
+    ['C', 3],
+    ['A', null],
+  ];
+  const tastings = byItem(rated.map(([itemId, rating]) => aTasting({ itemId, rating })));
+  expect(sortItems(byId(items.toReversed()), 'rating', tastings)).toEqual(items);
 });

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import glyphs from 'react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
-import { Stars } from '../../../src/features/tastings/Stars';
+import { Stars } from '../../../src/shared/ui/Stars';
 
 const [LIT, UNLIT] = [glyphs.star, glyphs['star-outline']].map(code => String.fromCodePoint(code));
 

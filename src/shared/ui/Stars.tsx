@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_RATING } from '../../shared/domain/records/limits';
-import { countOf } from '../../shared/domain/text/format';
-import { TOUCH, useTheme } from '../../shared/theme/theme';
-import { Icon, type IconName } from '../../shared/ui/Icon';
-import { Row } from '../../shared/ui/Row';
-import { Touch } from '../../shared/ui/Touch';
+import { MAX_RATING } from '../domain/records/limits';
+import { countOf } from '../domain/text/format';
+import { TOUCH, useTheme } from '../theme/theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Touch } from './Touch';
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 

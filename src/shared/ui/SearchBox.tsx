@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { makeStyles, RADIUS, TOUCH, useTheme } from '../../../shared/theme/theme';
-import { TextBox } from '../../../shared/ui/form/TextBox';
-import { Icon } from '../../../shared/ui/Icon';
-import { IconButton } from '../../../shared/ui/IconButton';
-import { Row } from '../../../shared/ui/Row';
+import { View, type TextInputProps } from 'react-native';
+import { makeStyles, RADIUS, TOUCH, useTheme } from '../theme/theme';
+import { TextBox } from './form/TextBox';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
 
-interface Props {
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'autoCapitalize'> {
   query: string;
   onChange: (query: string) => void;
 }
 
-export function SearchBox({ query, onChange }: Props): ReactElement {
+export function SearchBox({ query, onChange, ...props }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
@@ -26,6 +26,7 @@ export function SearchBox({ query, onChange }: Props): ReactElement {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        {...props}
         value={query}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { formatHumidity, humidityWarning } from '../../shared/domain/humidity/range';
-import { useTheme } from '../../shared/theme/theme';
-import { Badge } from '../../shared/ui/Badge';
-import { Icon } from '../../shared/ui/Icon';
-import { Row } from '../../shared/ui/Row';
-import { Text } from '../../shared/ui/Text';
+import { formatHumidity, humidityWarning } from '../domain/humidity/range';
+import { useTheme } from '../theme/theme';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
 
 /** A reading, as a warning badge when it is outside the usual range. */
 export function Humidity({ pct }: { pct: number }): ReactElement {

@@ -1,0 +1,86 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useJournal, useSelect, useSelectInView, useToday } from '../../services/journal/context';
+import type { ById } from '../../shared/collections';
+import { dayOf, formatNearDay } from '../../shared/domain/days';
+import { itemsInRound } from '../../shared/domain/humidity/readings';
+import { locationKey, locationsOf } from '../../shared/domain/items/locations';
+import { lastEnteredFirst, type Round } from '../../shared/domain/records/entries';
+import { countOf } from '../../shared/domain/text/format';
+import { Chip } from '../../shared/ui/Chip';
+import { Sheet } from '../../shared/ui/feedback/Sheet';
+import { useInView } from '../../shared/ui/inView';
+import { Row } from '../../shared/ui/Row';
+import { TextButton } from '../../shared/ui/TextButton';
+import { ReadingFields } from './ReadingFields';
+
+function lastRoundIn(rounds: ById<Round>, location: string | null): Round | undefined {
+  const keyOf = (place: string | null): string | null => place && locationKey(place);
+  return [...rounds.values()]
+    .filter(round => keyOf(round.location) === keyOf(location))
+    .sort(lastEnteredFirst)[0];
+}
+
+function RoundFields({ onClose }: { onClose: () => void }): ReactElement {
+  const journal = useJournal();
+  const today = useToday();
+  const items = useSelect(state => state.items);
+  const rounds = useSelect(state => state.rounds);
+  const locations = useMemo(() => locationsOf(itemsInRound(items, null)), [items]);
+  const [location, setLocation] = useState(() => {
+    const last = journal.store.getState().flags.roundLocation;
+    return (last && locations.get(locationKey(last))) ?? null;
+  });
+  const reached = useMemo(() => itemsInRound(items, location), [items, location]);
+
+  const last = lastRoundIn(rounds, location);
+  const where = location === null ? 'Aging or Opened' : `in ${location}`;
+  const lastTime = last
+    ? ` Last time: ${last.pct}%, ${formatNearDay(dayOf(last.recordedAt), today)}.`
+    : '';
+  const chips = (focusField: () => void): ReactNode =>
+    locations.size > 0 && (
+      <Row wrap gap={6} role="radiogroup" aria-label="Location">
+        {[...[...locations.values()].sort(), null].map(each => (
+          <Chip
+            key={each}
+            role="radio"
+            label={each ?? 'Everywhere'}
+            selected={each === location}
+            onPress={() => {
+              setLocation(each);
+              focusField();
+            }}
+          />
+        ))}
+      </Row>
+    );
+
+  return (
+    <ReadingFields
+      items={reached}
+      note={`For the ${countOf(reached.length, 'item')} ${where}.${lastTime}`}
+      above={chips}
+      onSave={(pct, check) => journal.logRound(location, pct, check)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Opens the sheet for a round: one reading for all the items of a location. */
+export function RoundButton(): ReactElement | null {
+  const inView = useInView();
+  const [logging, setLogging] = useState(false);
+  const items = useSelectInView(state => state.items);
+  const close = (): void => setLogging(false);
+  if ([...items.values()].every(item => item.stage === 'Finished')) return null;
+  return (
+    <>
+      <TextButton label="Log humidity" icon="water-plus-outline" onPress={() => setLogging(true)} />
+      {logging && inView && (
+        <Sheet title="Log humidity" onClose={close}>
+          <RoundFields onClose={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { idOf, oncePer, type ById } from '../../../shared/collections';
+import { yearOf } from '../../../shared/domain/days';
+import type { Tasting } from '../../../shared/domain/records/entries';
+import type { Item } from '../../../shared/domain/records/item';
+import { searchText, type SearchWord } from '../../../shared/domain/text/search';
+import { inSlices, yieldToScreen } from '../../../shared/tasks';
+
+const tastingText = oncePer(({ notes, flavorTags, tastedOn }: Tasting): string =>
+  [searchText(notes ?? ''), flavorTags.join('\n').toLowerCase(), yearOf(tastedOn)].join('\n'),
+);
+
+const cigarText = oncePer(({ name, brand, line, vitola }: Item): string =>
+  [name, brand, line, vitola].map(text => searchText(text ?? '')).join('\n'),
+);
+
+/** Folds every note ahead of the first keystroke, a slice at a time. */
+export async function prepareSearch(
+  tastings: readonly Tasting[],
+  items: ById<Item>,
+): Promise<void> {
+  await yieldToScreen();
+  await inSlices([...items.values()], cigarText);
+  await inSlices(tastings, tastingText);
+}
+
+/** The tastings that have every word, in their own text or their item's. */
+export function searchTastings(
+  tastings: readonly Tasting[],
+  items: ById<Item>,
+  words: readonly SearchWord[],
+): readonly Tasting[] {
+  return words.reduce((left, { anywhere }) => {
+    const named = new Set(
+      [...items.values()].filter(item => anywhere.test(cigarText(item))).map(idOf),
+    );
+    return left.filter(tasting => named.has(tasting.itemId) || anywhere.test(tastingText(tasting)));
+  }, tastings);
+}

@@ -1,0 +1,151 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatDay } from '../domain/days';
+import { formatHumidity } from '../domain/humidity/range';
+import type { NewItem } from '../domain/items/itemChanges';
+import type { ItemFields } from '../domain/records/item';
+import { brandAndLine, dotted, formatAverage } from '../domain/text/format';
+import { makeStyles, useTheme } from '../theme/theme';
+import { Badge, CHECK_DUE, DueBadge } from './Badge';
+import { Card } from './Card';
+import { Humidity } from './Humidity';
+import { Icon } from './Icon';
+import { Rating } from './Rating';
+import { Row } from './Row';
+import { spoken } from './spoken';
+import { Text } from './Text';
+
+/** A long factory moves to its own line and is cut there. The country and year never are. */
+function Origin({ item }: { item: ItemFields }): ReactElement | null {
+  const styles = useStyles();
+  const { colors, textScale } = useTheme();
+  const place = dotted(item.country, item.productionYear);
+  if (place === '' && item.factory === null) return null;
+  return (
+    <Row wrap gap={12} style={styles.origin}>
+      {place !== '' && (
+        <Row gap={4}>
+          <Icon name="map-marker-outline" size={16 * textScale} color={colors.primary} />
+          <Text variant="detailStrong">{place}</Text>
+        </Row>
+      )}
+      {item.factory !== null && (
+        <Row gap={4}>
+          <Icon name="factory" size={16 * textScale} color={colors.muted} />
+          <Text variant="detail" numberOfLines={1}>
+            {item.factory}
+          </Text>
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+interface Props {
+  item: NewItem;
+  due?: boolean;
+  /** These two come with history, after the card is drawn, so they take only room that is spare. */
+  rating?: number | null;
+  readingAge?: string | null;
+  showPurchase: boolean;
+  onOpen?: (itemId: string) => void;
+}
+
+export const ItemCard = memo(
+  ({
+    item,
+    due = false,
+    rating = null,
+    readingAge = null,
+    showPurchase,
+    onOpen,
+  }: Props): ReactElement => {
+    const styles = useStyles();
+    const { narrow } = useTheme();
+    const maker = dotted(brandAndLine(item), item.vitola);
+    const bought = showPurchase && item.purchaseDate !== null && formatDay(item.purchaseDate);
+    const stars = rating !== null && <Rating text={formatAverage(rating)} />;
+    const tight = narrow || due || bought;
+    const label = spoken(
+      ...[
+        item.name,
+        item.brand,
+        item.line,
+        item.vitola,
+        item.country,
+        item.productionYear,
+        item.factory,
+      ],
+      item.stage,
+      `${item.quantity} on hand`,
+      item.location && `in ${item.location}`,
+      rating !== null && `rated ${formatAverage(rating)}`,
+      bought && `bought ${bought}`,
+      readingAge && `last reading ${readingAge}`,
+      item.humidityPct !== null && `humidity ${formatHumidity(item.humidityPct)}`,
+      due && CHECK_DUE,
+    );
+    return (
+      <Card label={label} onPress={onOpen && (() => onOpen(item.id))}>
+        <View>
+          <View style={styles.top}>
+            <Text variant="name" numberOfLines={2} style={styles.name}>
+              {item.name}
+            </Text>
+            <Badge label={item.stage} tone={item.stage} />
+          </View>
+          {maker !== '' && (
+            <Row spread>
+              <Text variant="detail" ink="muted" numberOfLines={1}>
+                {maker}
+              </Text>
+              {stars}
+            </Row>
+          )}
+          <Origin item={item} />
+        </View>
+        <Row wrap style={styles.foot}>
+          <Text variant="detail" ink="muted" numberOfLines={1} style={styles.stock}>
+            <Text variant="detailStrong">{item.quantity}</Text>
+            {item.location ? ` in ${item.location}` : ' on hand'}
+          </Text>
+          {item.humidityPct !== null && <Humidity pct={item.humidityPct} />}
+          <Row style={styles.spare}>
+            {readingAge !== null && (
+              <Text variant="detail" ink="muted" numberOfLines={1} style={styles.age}>
+                · {tight ? readingAge.replace(/months/, 'mo').replace(/years/, 'yr') : readingAge}
+              </Text>
+            )}
+            {maker === '' && stars}
+          </Row>
+          {bought && (
+            <Text variant="detail" ink="muted">
+              {bought}
+            </Text>
+          )}
+          {due && <DueBadge />}
+        </Row>
+      </Card>
+    );
+  },
+);
+
+const useStyles = makeStyles(({ colors, crowded, textScale }) => ({
+  top: {
+    flexDirection: crowded ? 'column-reverse' : 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  name: { maxWidth: '100%' },
+  origin: { marginTop: 6 },
+  foot: { paddingTop: 8, borderTopWidth: 1, borderColor: colors.divider },
+  stock: { maxWidth: crowded ? '100%' : 120 * textScale },
+  spare: {
+    flexGrow: 1,
+    flexBasis: crowded ? 72 * textScale : 0,
+    minWidth: 0,
+    justifyContent: 'flex-end',
+  },
+  age: { flexGrow: 1, marginLeft: -4 },
+}));
