@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset leaves alone and Metro cannot read.
-  plugins: ['@babel/plugin-transform-export-namespace-from'],
+  env: {
+    // Metro drops no unused code, so this has it take only the parts of Paper that are imported.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest has no `import()` of its own.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -8,6 +8,9 @@ const UNTRANSPILED = [
   '@notifee',
   '@shopify/flash-list',
   '@exodus',
+  'read-excel-file',
+  'saxen',
+  'worker-f',
 ];
 
 const project = (platform, tests) => ({
@@ -15,6 +18,10 @@ const project = (platform, tests) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testMatch: [`<rootDir>/${tests}/*.test.{ts,tsx}`],
+  // Both bundlers take this library's ES modules, which are the ones that are patched.
+  moduleNameMapper: {
+    '^read-excel-file/universal$': '<rootDir>/node_modules/read-excel-file/universal/index.js',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
   setupFiles: [

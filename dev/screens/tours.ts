@@ -224,5 +224,33 @@ async function faults({ page, tap, type, see, stop, ...hands }: Guide): Promise<
   await stop('unavailable');
 }
 
+async function lists({ tap, see, stop, scroll, pickFile }: Guide): Promise<void> {
+  const pickList = (...lines: string[]): Promise<void> =>
+    pickFile('Import a spreadsheet', 'My cigars.csv', lines.join('\n'));
+  const boxes = [
+    'Cigar,Brand,Vitola,Origin,Year,QTY,PPS,Purchased,Humidor,Strength,Size',
+    'Reserva 52,Valle Hondo,Robusto,Nicaragua,2022,20,$12.50,03/04/2024,Cabinet,Full,5 × 52',
+    ',,,,,3',
+  ];
+  await pickList(...boxes);
+  await see(/^Is 03/);
+  await stop('question');
+  await tap('Apr 3');
+  await stop('items');
+  await scroll();
+  await stop('columns');
+  await tap(/^Size goes/);
+  await stop('field');
+  await tap('Skip', 'Import', 'Settings');
+  await stop('undo-import');
+  await pickList(...boxes);
+  await tap('Apr 3');
+  await stop('already-here');
+  await tap('Cancel');
+  await pickList('Date,Cigar,Score,Flavors', '2026-03-01,Reserva 52,9,Cocoa; Dried fig');
+  await see(/starting with$/);
+  await stop('tastings');
+}
+
 /** Together they pass every screen, dialog and state. */
-export const TOURS = { empty, core, plain, long, faults };
+export const TOURS = { empty, core, plain, long, faults, lists };

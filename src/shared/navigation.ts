@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import type { FormIdentity } from './domain/records/drafts';
+import type { SheetTable } from './domain/sheetTable';
 import { useInView } from './ui/inView';
 
 export type TabParams = {
@@ -38,6 +39,7 @@ export type StackParams = {
       name?: string;
       fromTimeline?: boolean;
     };
+  Import: { fileName: string; tables: SheetTable[] };
   ChooseCigar: undefined;
   YearComparison: { itemId: string };
 };

@@ -2,7 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { filesUnder, readJson, readText, ROOT } from './files';
 
 describe('patches', () => {
-  const PATCHED = ['@react-native-documents/picker', 'react-native-sqlite-storage'];
+  const PATCHED = [
+    '@react-native-documents/picker',
+    'react-native-sqlite-storage',
+    'read-excel-file',
+  ];
 
   function patchFor(library: string): string {
     const { version } = readJson(`node_modules/${library}/package.json`);

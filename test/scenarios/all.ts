@@ -7,6 +7,7 @@ import { itemForm } from './itemForm';
 import { mainJob } from './mainJob';
 import { overviews } from './overviews';
 import { reminders } from './reminders';
+import { spreadsheetScenarios } from './spreadsheets';
 import { tastings } from './tastings';
 import { undoScenarios } from './undo';
 
@@ -18,6 +19,7 @@ export const SCENARIOS = {
   Tastings: tastings,
   Drafts: drafts,
   Undo: undoScenarios,
+  Spreadsheets: spreadsheetScenarios,
   Humidity: humidityScenarios,
   Reminders: reminders,
   'Timeline, Compare years and Insights': overviews,

@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useJournal, useReadings, useSelect, useToday } from '../../services/journal/context';
 import { valuesAt } from '../../shared/collections';
-import { dayOf, formatNearDay } from '../../shared/domain/days';
+import { dayOf, formatPastDay } from '../../shared/domain/days';
 import { ageIfOld } from '../../shared/domain/humidity/range';
 import type { Item } from '../../shared/domain/records/item';
 import { countOf, dotted } from '../../shared/domain/text/format';
@@ -36,13 +36,13 @@ export const ItemHumidity = memo(({ itemId }: { itemId: string }): ReactElement 
 
   const latest = readings
     .slice(0, READINGS_SHOWN)
-    .map(reading => `${reading.pct}% ${formatNearDay(dayOf(reading.recordedAt), today)}`);
+    .map(reading => `${reading.pct}% ${formatPastDay(dayOf(reading.recordedAt), today)}`);
   const count = readings.length > 0 ? countOf(readings.length, 'reading') : null;
   return (
     <View style={styles.humidity}>
       <Row wrap spread>
         <Row wrap gap={6} style={styles.figure}>
-          {pct !== null && <Humidity pct={pct} />}
+          {pct !== null && <Humidity pct={pct} variant="strong" />}
           <Text variant="detail" ink="muted">
             {pct === null ? 'No readings yet' : count}
           </Text>

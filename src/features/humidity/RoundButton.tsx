@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useJournal, useSelect, useSelectInView, useToday } from '../../services/journal/context';
 import type { ById } from '../../shared/collections';
-import { dayOf, formatNearDay } from '../../shared/domain/days';
+import { dayOf, formatPastDay } from '../../shared/domain/days';
 import { itemsInRound } from '../../shared/domain/humidity/readings';
 import { locationKey, locationsOf } from '../../shared/domain/items/locations';
 import { lastEnteredFirst, type Round } from '../../shared/domain/records/entries';
@@ -35,7 +35,7 @@ function RoundFields({ onClose }: { onClose: () => void }): ReactElement {
   const last = lastRoundIn(rounds, location);
   const where = location === null ? 'Aging or Opened' : `in ${location}`;
   const lastTime = last
-    ? ` Last time: ${last.pct}%, ${formatNearDay(dayOf(last.recordedAt), today)}.`
+    ? ` Last time: ${last.pct}%, ${formatPastDay(dayOf(last.recordedAt), today)}.`
     : '';
   const chips = (focusField: () => void): ReactNode =>
     locations.size > 0 && (

@@ -43,10 +43,9 @@ function BulkUndo(): ReactElement | null {
   const undo = useUndo();
   return (
     offer && (
-      <>
+      <ActionCard>
         <ActionRow label={`Undo ${offer.bulk}`} icon="undo" ink="primary" onPress={undo} />
-        <Divider />
-      </>
+      </ActionCard>
     )
   );
 }
@@ -54,9 +53,10 @@ function BulkUndo(): ReactElement | null {
 interface Props {
   /** The parts that other features draw. */
   reminders: ReactNode;
+  spreadsheets: ReactNode;
 }
 
-export function SettingsScreen({ reminders }: Props): ReactElement {
+export function SettingsScreen({ reminders, spreadsheets }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   useScrollToTop(scroll);
   return (
@@ -67,6 +67,7 @@ export function SettingsScreen({ reminders }: Props): ReactElement {
         {reminders}
         <SectionLabel>Your data</SectionLabel>
         <StorageWarning />
+        <BulkUndo />
         <ActionCard>
           <ActionRow
             label="Save a backup"
@@ -76,8 +77,9 @@ export function SettingsScreen({ reminders }: Props): ReactElement {
           />
           <Divider />
           <ActionRow label="Restore a backup" icon="backup-restore" onPress={useRestore()} />
-          <Divider />
-          <BulkUndo />
+        </ActionCard>
+        {spreadsheets}
+        <ActionCard>
           <ActionRow
             label="Delete all data"
             icon="trash-can-outline"

@@ -15,6 +15,7 @@ import { ItemCheck } from '../reminders/ItemCheck';
 import { useOpenedReminders } from '../reminders/useOpenedReminders';
 import { useRefusalNotice } from '../reminders/useRefusalNotice';
 import { useReminderClock } from '../reminders/useReminderClock';
+import { getImportScreen } from '../spreadsheets/load';
 import { TastingForm } from '../tastings/form/TastingForm';
 import { ItemTastings } from '../tastings/ItemTastings';
 import { ChooseCigarScreen } from '../tastings/timeline/ChooseCigarScreen';
@@ -80,6 +81,7 @@ export function Stack(): ReactElement {
         <Screen name="Readings" component={ReadingsScreen} />
         <Screen name="TastingForm" component={TastingFormScreen} />
         <Screen name="ChooseCigar" component={ChooseCigarScreen} />
+        <Screen name="Import" getComponent={getImportScreen} />
         <Screen name="YearComparison" component={YearComparisonScreen} />
       </Navigator>
     </NavigationContainer>

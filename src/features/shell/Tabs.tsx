@@ -16,6 +16,8 @@ import { InventoryScreen } from '../inventory/list/InventoryScreen';
 import { ReminderSettings } from '../reminders/ReminderSettings';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { useRestore } from '../settings/useRestore';
+import { SpreadsheetActions } from '../spreadsheets/SpreadsheetActions';
+import { useImport } from '../spreadsheets/useImport';
 import { TimelineScreen } from '../tastings/timeline/TimelineScreen';
 import { inScene } from './Scene';
 
@@ -45,12 +47,17 @@ function tab(icon: IconName): BottomTabNavigationOptions {
 }
 
 function Inventory(): ReactElement {
-  const waysIn = <Button label="Restore a backup" kind="quiet" onPress={useRestore()} />;
+  const waysIn = (
+    <>
+      <Button label="Import a spreadsheet" kind="other" onPress={useImport()} />
+      <Button label="Restore a backup" kind="quiet" onPress={useRestore()} />
+    </>
+  );
   return <InventoryScreen waysIn={waysIn} logHumidity={<RoundButton />} />;
 }
 
 function Settings(): ReactElement {
-  return <SettingsScreen reminders={<ReminderSettings />} />;
+  return <SettingsScreen reminders={<ReminderSettings />} spreadsheets={<SpreadsheetActions />} />;
 }
 
 export function Tabs(): ReactElement {

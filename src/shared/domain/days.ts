@@ -60,6 +60,11 @@ export function formatNearDay(day: Day, today: Day): string {
   return formatDay(day, yearOf(day) === yearOf(today) ? 'MMM D' : undefined);
 }
 
+/** A day that is known to be past, with its year only once the month alone would be in doubt. */
+export function formatPastDay(day: Day, today: Day): string {
+  return formatDay(day, daysBetween(day, today) < 335 ? 'MMM D' : undefined);
+}
+
 /** "2 years 4 months" or "12 days". */
 export function timeBetween(from: Day, to: Day): string {
   const [start, end] = [onCalendar(from), onCalendar(to)];

@@ -14,15 +14,24 @@ interface Props {
   icon?: IconName;
   /** Takes the rest of its row. */
   grow?: boolean;
+  disabled?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'main', icon, grow }: Props): ReactElement {
+export function Button({
+  label,
+  onPress,
+  kind = 'main',
+  icon,
+  grow,
+  disabled,
+}: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <PaperButton
       mode={MODES[kind]}
       icon={icon}
+      disabled={disabled}
       onPress={usePress(onPress)}
       accessibilityLabel={label}
       buttonColor={kind === 'danger' ? colors.error : undefined}

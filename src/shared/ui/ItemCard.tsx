@@ -48,6 +48,8 @@ interface Props {
   rating?: number | null;
   readingAge?: string | null;
   showPurchase: boolean;
+  /** Lines for the end of the card. */
+  more?: string;
   onOpen?: (itemId: string) => void;
 }
 
@@ -58,6 +60,7 @@ export const ItemCard = memo(
     rating = null,
     readingAge = null,
     showPurchase,
+    more,
     onOpen,
   }: Props): ReactElement => {
     const styles = useStyles();
@@ -125,6 +128,11 @@ export const ItemCard = memo(
           )}
           {due && <DueBadge />}
         </Row>
+        {!!more && (
+          <Text variant="detail" ink="muted" numberOfLines={8}>
+            {more}
+          </Text>
+        )}
       </Card>
     );
   },

@@ -30,9 +30,10 @@ export function InventoryViewProvider({ children }: { children: ReactNode }): Re
   const { store } = useJournal();
   useEffect(
     () =>
-      store.subscribe(({ generation, items }, before) => {
+      store.subscribe(({ generation, items, undoOffer }, before) => {
         const { savedId } = view.getState();
-        if (generation !== before.generation) view.setState(WHOLE_INVENTORY);
+        const imported = undoOffer?.bulk === 'import' && undoOffer !== before.undoOffer;
+        if (imported || generation !== before.generation) view.setState(WHOLE_INVENTORY);
         else if (savedId !== null && !items.has(savedId)) view.setState({ savedId: null });
       }),
     [store, view],

@@ -35,16 +35,11 @@ function boxesOnHand(items: ById<Item>, tastings: ByItem<Tasting>): Item[] {
 }
 
 const BoxRow = memo(({ item, onOpen }: { item: Item; onOpen: OpenTasting }): ReactElement => {
-  const facts = [
-    item.brand,
-    item.line,
-    item.vitola,
-    item.productionYear,
-    `${item.quantity} on hand`,
-  ];
+  const facts = [item.brand, item.line, item.vitola, item.productionYear];
+  const stock = `${item.quantity} on hand`;
   return (
     <Card
-      label={spoken(item.name, ...facts)}
+      label={spoken(item.name, ...facts, stock)}
       onPress={() => onOpen({ itemId: item.id, tastingId: null, fromTimeline: true })}
       style={styles.box}
     >
@@ -52,7 +47,7 @@ const BoxRow = memo(({ item, onOpen }: { item: Item; onOpen: OpenTasting }): Rea
         {item.name}
       </Text>
       <Text variant="detail" ink="muted" numberOfLines={2}>
-        {dotted(...facts)}
+        {dotted(stock, ...facts)}
       </Text>
     </Card>
   );

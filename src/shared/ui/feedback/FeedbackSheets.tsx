@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
 import { Text } from '../Text';
 import { useFeedbackState } from './feedback';
 import { Sheet } from './Sheet';
@@ -10,15 +12,33 @@ import { ToastTimer } from './Toast';
 function QuestionSheet(): ReactElement | null {
   const question = useFeedbackState(state => state.questions.at(0));
   if (!question) return null;
-  const { title, message, choices, answer } = question;
+  const { title, message, choices, asChips, answer } = question;
+  const controls = choices.map(
+    ({ label, value, icon, kind = value === undefined ? 'quiet' : 'main' }) =>
+      asChips ? (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          selected={kind === 'main'}
+          onPress={() => answer(value)}
+        />
+      ) : (
+        <Button key={label} label={label} icon={icon} kind={kind} onPress={() => answer(value)} />
+      ),
+  );
   return (
     <Sheet key={title + message} title={title} onClose={() => answer()}>
       <Text ink="muted" style={styles.message}>
         {message}
       </Text>
-      {choices.map(({ label, value, icon, kind = value === undefined ? 'quiet' : 'main' }) => (
-        <Button key={label} label={label} icon={icon} kind={kind} onPress={() => answer(value)} />
-      ))}
+      {asChips ? (
+        <Row wrap gap={6} role="radiogroup" aria-label={message}>
+          {controls}
+        </Row>
+      ) : (
+        controls
+      )}
     </Sheet>
   );
 }

@@ -30,6 +30,8 @@ export interface Question<T> {
   title: string;
   message: string;
   choices: Choice<T>[];
+  /** For more choices than fit as buttons. The one of the main kind shows as chosen. */
+  asChips?: boolean;
 }
 
 interface Confirmation extends Omit<Question<never>, 'choices'> {
