@@ -3,13 +3,14 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
-export function launchOptions(): LaunchOptions {
+export function launchOptions(v8Flags: string = ''): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH to it.');
   // No name resolves, so Chromium's own services reach nothing either.
-  return { executablePath, args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'] };
+  const offline = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
+  return { executablePath, args: [offline, `--js-flags=${v8Flags}`] };
 }
 
 export const PHONE = {

@@ -76,6 +76,10 @@ export const notificationCenter = {
     emit(PRESS, held, place);
   },
 
+  /** On Android the channel decides, with the sound that it was first made with. */
+  soundOf: ({ notification: { android, ios } }: Held) =>
+    (onAndroid() ? center.channels.find(({ id }) => id === android.channelId) : ios).sound,
+
   swipeAway(held: Held, place: AppPlace = 'foreground') {
     center.showing = allBut(center.showing, held.notificationId);
     emit(DISMISSED, held, place);
@@ -110,7 +114,10 @@ NativeModules.NotifeeApiModule = {
   },
 
   async createChannel(channel) {
-    center.channels = [...center.channels.filter(({ id }) => id !== channel.id), channel];
+    if (!center.channels.some(({ id }) => id === channel.id)) center.channels.push(channel);
+  },
+  async deleteChannel(channelId) {
+    center.channels = center.channels.filter(({ id }) => id !== channelId);
   },
   isChannelBlocked: async channelId =>
     center.channelBlocked && center.channels.some(({ id }) => id === channelId),

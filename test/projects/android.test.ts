@@ -66,3 +66,17 @@ describe('resources', () => {
     expect(rules?.getAttribute('tools:keep')?.split(',')).toContain('@drawable/ic_notification');
   });
 });
+
+test('the activity stays upright', () => {
+  const [activity] = elements(readXml(ANDROID_MANIFEST), 'activity');
+  expect(activity.getAttribute('android:screenOrientation')).toBe('portrait');
+});
+
+test('an activity that is made anew drops its old reminder before React Native starts', () => {
+  const activity = readCode('android/app/src/main/java/app/slowleaf/MainActivity.kt');
+  const [beforeStart] = activity.split('super.onCreate');
+  expect(beforeStart).toMatch(/fromRecents = .*FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY/);
+  expect(beforeStart).toContain(
+    'if (savedInstanceState != null || fromRecents) intent.removeExtra("notification")',
+  );
+});

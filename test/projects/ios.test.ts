@@ -1,5 +1,5 @@
 import { dirname } from 'node:path';
-import { exists, filesUnder, INFO_PLIST, readBytes, readJson, readPlist } from './files';
+import { exists, filesUnder, INFO_PLIST, readBytes, readJson, readPlist, readText } from './files';
 import { filesInPhase, referencedFiles } from './xcodeProject';
 
 const CATALOG = 'ios/Slowleaf/Images.xcassets';
@@ -54,4 +54,13 @@ test('the app icon is 1024 pixels square and has no alpha channel', () => {
   const png = readBytes(`${CATALOG}/AppIcon.appiconset/icon.png`);
   const header = { width: png.readUInt32BE(16), height: png.readUInt32BE(20), colorType: png[25] };
   expect(header).toEqual({ width: 1024, height: 1024, colorType: RGB_WITHOUT_ALPHA });
+});
+
+test('the deployment target is raised on every target of the pods project, resource bundles too', () => {
+  const [, postInstall] = readText('ios/Podfile')
+    .replace(/^\s*#.*/gm, '')
+    .split('post_install do');
+  expect(postInstall).toMatch(
+    /pods_project\.targets[^]*\['IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+  );
 });

@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { filesUnder, readJson, readText, ROOT } from './files';
+import { minVersion, satisfies } from 'semver';
+import { filesUnder, readCode, readJson, readText, ROOT } from './files';
 
 describe('patches', () => {
   const PATCHED = [
     '@react-native-documents/picker',
+    '@sqlite.org/sqlite-wasm',
     'react-native-sqlite-storage',
     'read-excel-file',
   ];
@@ -54,4 +56,23 @@ test("autolinking finds each native library on both platforms, except the icon f
   );
   expect(Object.keys(libraries)).toContain('react-native-sqlite-storage');
   expect(unlinked).toEqual([['react-native-vector-icons', 'ios']]);
+});
+
+test('saving on Android tries each mode that empties the file before the one that may not', () => {
+  const source = readCode(
+    'node_modules/@react-native-documents/picker/android/src/main/java/com/reactnativedocumentpicker/FileOperations.kt',
+  );
+  expect(source.replace(/\s+/g, ' ')).toContain(
+    'listOf("wt", "rwt", "w").firstNotNullOfOrNull { mode -> runCatching {',
+  );
+});
+
+// sqlite-wasm asks for Node 22 for a Node build that is never loaded here, so its entry in the
+// lock file has no "engines". Take that out again after an upgrade.
+test('the install warns of no library on the oldest Node that the README allows', () => {
+  const oldest = minVersion(readJson('package.json').engines.node);
+  const tooNew = Object.entries(readJson('package-lock.json').packages).filter(
+    ([, { engines }]) => engines?.node && !satisfies(oldest, engines.node),
+  );
+  expect(tooNew.map(([path]) => path)).toEqual([]);
 });

@@ -7,9 +7,9 @@ import { checksAhead } from '../../shared/domain/reminders/due';
 import { countOf } from '../../shared/domain/text/format';
 import { Card } from '../../shared/ui/Card';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
+import { LiveText } from '../../shared/ui/LiveText';
 import { Segmented } from '../../shared/ui/Segmented';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
-import { Text } from '../../shared/ui/Text';
 
 function whatIsNext(state: JournalState): string {
   const { settings, now } = state;
@@ -43,9 +43,7 @@ export function ReminderSettings(): ReactElement {
         value={settings.reminderIntervalDays}
         onChoose={days => attempt(journal.setReminderInterval(days))}
       />
-      <Text variant="detail" ink="muted" aria-live="polite">
-        {next}
-      </Text>
+      <LiveText text={next} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { useJournal, useSelect } from '../../services/journal/context';
 import { Loading } from '../../shared/ui/EmptyState';
 import { InventoryViewProvider } from '../inventory/list/inventoryView';
 import { useRescueOffer } from '../settings/useRescue';
+import { useBrowserBack } from './browserBack';
 import { CrashGuard } from './CrashGuard';
 import { Stack } from './Stack';
 import { StorageFailure } from './StorageFailure';
@@ -18,13 +19,14 @@ export function Shell(): ReactElement {
 
   useUndoToasts();
   useRescueOffer();
+  const back = useBrowserBack();
 
   if (status === 'opening') return <Loading />;
   if (status !== 'ready') return <StorageFailure fault={status} />;
   return (
     <CrashGuard>
       <InventoryViewProvider>
-        <Stack />
+        <Stack back={back} />
       </InventoryViewProvider>
     </CrashGuard>
   );

@@ -20,6 +20,7 @@ import { TastingForm } from '../tastings/form/TastingForm';
 import { ItemTastings } from '../tastings/ItemTastings';
 import { ChooseCigarScreen } from '../tastings/timeline/ChooseCigarScreen';
 import { useOpenTasting } from '../tastings/useOpenTasting';
+import type { BackProps } from './browserBack';
 import { COVERING } from './covering';
 import { inScene } from './Scene';
 import { Tabs } from './Tabs';
@@ -69,11 +70,11 @@ function TastingFormScreen({ route }: ScreenProps<'TastingForm'>): ReactElement 
   return <TastingForm params={route.params} onOffer={useStageQuestions().offer} />;
 }
 
-export function Stack(): ReactElement {
+export function Stack({ back }: { back: BackProps }): ReactElement {
   const theme = useTheme();
   const forNavigation = useMemo(() => navigationTheme(theme), [theme]);
   return (
-    <NavigationContainer theme={forNavigation} documentTitle={{ enabled: false }}>
+    <NavigationContainer {...back} theme={forNavigation} documentTitle={{ enabled: false }}>
       <Navigator screenLayout={inScene} screenOptions={OPTIONS}>
         <Screen name="Tabs" component={Home} />
         <Screen name="ItemDetail" component={ItemDetailScreen} />

@@ -12,7 +12,11 @@ import { PALETTES } from '../../shared/theme/colors';
 import type { Notifier, Permission } from './notifications';
 import { createOpenedQueue } from './openedQueue';
 
-const CHANNEL = { id: 'aging-reminders', name: 'Aging reminders' };
+/** Notifee is silent unless a sound is named. */
+const SOUND = 'default';
+const CHANNEL = { id: 'aging-reminders-sound', name: 'Aging reminders', sound: SOUND };
+/** Release 1.0.0 made this one. It is silent, and a channel's sound cannot be changed. */
+const SILENT_CHANNEL = 'aging-reminders';
 
 /** Android reads a notification's title and body as HTML; iOS shows them as they are. */
 function asTyped(text: string): string {
@@ -50,15 +54,18 @@ export function createNotifier(): Notifier {
     currentPermission: async () => permissionIn(await notifee.getNotificationSettings()),
 
     async schedule(itemId, fireAt, { notificationId, title, body }) {
-      await notifee.createChannel(CHANNEL);
+      await Promise.all([notifee.createChannel(CHANNEL), notifee.deleteChannel(SILENT_CHANNEL)]);
       return notifee.createTriggerNotification(
         {
           id: notificationId,
           title: asTyped(title),
           body: asTyped(body),
           data: itemId === null ? {} : { itemId },
+          ios: { sound: SOUND },
           android: {
             channelId: CHANNEL.id,
+            // For Android 7, which has no channels.
+            sound: SOUND,
             smallIcon: 'ic_notification',
             color: PALETTES.light.primary,
             pressAction: { id: 'default' },

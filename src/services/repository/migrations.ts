@@ -136,9 +136,10 @@ export const MIGRATIONS: Migrations = [
       announcedBy TEXT,
       announcedAt INTEGER
     )`,
-    // Every row comes over as pending. The first sync records the past ones as announced.
-    `INSERT INTO reminder (itemId, notificationId, fireAt, wording, overdue)
-      SELECT itemId, notificationId, fireAt, wording, overdue FROM scheduled_reminder`,
+    // Every row comes over as pending. The first sync records the past ones as announced, and
+    // schedules the others again, with a sound, since their wording is left behind.
+    `INSERT INTO reminder (itemId, notificationId, fireAt, overdue)
+      SELECT itemId, notificationId, fireAt, overdue FROM scheduled_reminder`,
     'DROP TABLE scheduled_reminder',
   ],
 ];

@@ -1,4 +1,6 @@
 import loadSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import { reported } from '../../shared/errors';
+import { mendPoolHeaders } from './poolHeaders.worker';
 import type { Row, Statement } from './sql';
 
 export interface WorkerCalls {
@@ -23,6 +25,8 @@ const SPARE_FILES = 4;
 const sqlite = loadSqlite();
 const databases = new Map<string, Database>();
 
+let opening: Promise<SAHPoolUtil> | undefined;
+
 async function openPool(): Promise<SAHPoolUtil> {
   const options = {
     name: 'slowleaf',
@@ -30,6 +34,7 @@ async function openPool(): Promise<SAHPoolUtil> {
     // Without this the library deletes every file in the pool when one of them will not open.
     preserveOnInitFailure: true,
   };
+  await mendPoolHeaders(options.name);
   return (await sqlite).installOpfsSAHPoolVfs(options);
 }
 
@@ -37,7 +42,10 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
   return {
     list: () => pool.getFileNames().map(path => path.slice(1)),
     async open(file) {
-      await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
+      // With storage full there is no room to add, and reading needs none.
+      await pool
+        .reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES)
+        .catch(reported('making room for the database'));
       databases.set(file, new pool.OpfsSAHPoolDb(`/${file}`));
     },
     run(file, { sql, params }) {
@@ -58,7 +66,8 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
 
 async function answer({ id, call, args }: WorkerRequest): Promise<WorkerAnswer> {
   try {
-    const calls = callsOn(await openPool());
+    opening = opening?.catch(openPool) ?? openPool();
+    const calls = callsOn(await opening);
     return { id, result: await Reflect.apply(calls[call], calls, args) };
   } catch (error) {
     return { id, error: String(error) };

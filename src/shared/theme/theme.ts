@@ -5,7 +5,7 @@ import { PALETTES, type Palette } from './colors';
 import { SYSTEM_SCALES_TEXT } from './textScale';
 import { typeScale, type TextVariant } from './type';
 
-/** The margin at the screen's edge. All spacing is in steps of 4. */
+/** The margin at the screen's edge. */
 export const EDGE = 16;
 /** The least height and width of anything that can be tapped. */
 export const TOUCH = 44;
@@ -18,6 +18,8 @@ export interface Theme {
   colors: Palette;
   type: Record<TextVariant, TextStyle>;
   textScale: number;
+  /** Set where the system may not enlarge text past this. */
+  largestText?: number;
   /** The column's width. */
   width: number;
   /** Labels that share a line must be smaller or fewer. */

@@ -26,7 +26,7 @@ export function Button({
   disabled,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, largestText } = useTheme();
   return (
     <PaperButton
       mode={MODES[kind]}
@@ -36,7 +36,7 @@ export function Button({
       accessibilityLabel={label}
       buttonColor={kind === 'danger' ? colors.error : undefined}
       // The label has one line, and past this it would be cut.
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={largestText ?? 2}
       style={[styles.button, grow && styles.grow]}
       contentStyle={styles.content}
       labelStyle={[styles.label, !icon && styles.alone]}

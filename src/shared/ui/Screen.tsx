@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EDGE, makeStyles } from '../theme/theme';
+import { BarText } from './BarText';
 import { ScreenToast } from './feedback/Toast';
+import { AboveKeyboard } from './keyboard/AboveKeyboard';
 
 interface Props {
   children: ReactNode;
@@ -19,18 +21,15 @@ export function Screen({ children, footer, aboveTabs, isForm }: Props): ReactEle
   const { top, bottom } = useSafeAreaInsets();
   const homeBar = aboveTabs ? 0 : bottom;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar, so that room is not needed twice.
-      keyboardVerticalOffset={-homeBar}
-      style={[styles.screen, { paddingTop: top }]}
-    >
+    <AboveKeyboard overlap={homeBar} style={[styles.screen, { paddingTop: top }]}>
       <View style={styles.body}>{children}</View>
-      <ScreenToast inForm={isForm} />
-      <View style={[!!footer && styles.dock, { paddingBottom: homeBar }]}>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+      <BarText>
+        <ScreenToast inForm={isForm} />
+        <View style={[!!footer && styles.dock, { paddingBottom: homeBar }]}>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </BarText>
+    </AboveKeyboard>
   );
 }
 

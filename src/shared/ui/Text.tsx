@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { makeStyles } from '../theme/theme';
+import { makeStyles, useTheme } from '../theme/theme';
 import type { TextVariant } from '../theme/type';
 
 export type Ink = 'text' | 'muted' | 'primary' | 'onPrimary' | 'error' | 'warning';
@@ -13,7 +13,13 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', ink = 'text', style, ...props }: Props): ReactElement {
   const styles = useStyles();
-  return <NativeText {...props} style={[styles.base, styles[variant], styles[ink], style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={useTheme().largestText}
+      {...props}
+      style={[styles.base, styles[variant], styles[ink], style]}
+    />
+  );
 }
 
 const useStyles = makeStyles(({ colors, type }) => ({

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStack } from '../navigation';
 import { EDGE } from '../theme/theme';
+import { BarText } from './BarText';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Row } from './Row';
 import { Text } from './Text';
 
@@ -21,11 +23,7 @@ export function TabTitle({ title, subtitle, children }: TitleProps): ReactElemen
         <Text variant="title" role="heading">
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="detail" ink="muted" aria-live="polite">
-            {subtitle}
-          </Text>
-        )}
+        {subtitle !== undefined && <LiveText text={subtitle} />}
       </View>
       {children}
     </Row>
@@ -40,26 +38,28 @@ interface BarProps extends TitleProps {
 export function TopBar({ exit = 'Back', title, subtitle, children }: BarProps): ReactElement {
   const navigation = useStack();
   return (
-    <Row gap={4} style={styles.bar}>
-      <IconButton
-        label={exit}
-        icon={exit === 'Back' ? 'arrow-left' : 'close'}
-        onPress={navigation.goBack}
-      />
-      <View style={styles.barTitle}>
-        {title !== undefined && (
-          <Text variant="name" role="heading" numberOfLines={1}>
-            {title}
-          </Text>
-        )}
-        {subtitle !== undefined && (
-          <Text variant="detail" ink="muted" numberOfLines={1} style={styles.subtitle}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {children}
-    </Row>
+    <BarText>
+      <Row gap={4} style={styles.bar}>
+        <IconButton
+          label={exit}
+          icon={exit === 'Back' ? 'arrow-left' : 'close'}
+          onPress={navigation.goBack}
+        />
+        <View style={styles.barTitle}>
+          {title !== undefined && (
+            <Text variant="name" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+          {subtitle !== undefined && (
+            <Text variant="detail" ink="muted" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {children}
+      </Row>
+    </BarText>
   );
 }
 

@@ -144,6 +144,17 @@ test.each([
   expect(center.pending).toMatchObject([{ title: sent, body: sent }]);
 });
 
+test.each(['android', 'ios'])(
+  'a reminder makes a sound on %s, also after 1.0.0',
+  async platform => {
+    launchOn(platform);
+    center.channels = [{ id: 'aging-reminders', name: 'Aging reminders' }];
+    await notifier.schedule('item', LATER, content('first'));
+    expect(center.soundOf(center.pending[0])).toBe('default');
+    expect(center.channels).toHaveLength(1);
+  },
+);
+
 describe('only on android', () => {
   beforeEach(() => launchOn('android'));
 

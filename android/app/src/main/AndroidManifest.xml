@@ -19,6 +19,7 @@
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
+            android:screenOrientation="portrait"
             android:theme="@style/Theme.Slowleaf.Launch"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>

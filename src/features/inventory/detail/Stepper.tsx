@@ -6,12 +6,15 @@ import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { Row } from '../../../shared/ui/Row';
 import { Text } from '../../../shared/ui/Text';
+import { useAnnouncement } from '../../../shared/ui/useAnnouncement';
 import { useStageQuestions } from '../stageQuestions';
 
 export function Stepper({ item }: { item: Item }): ReactElement {
   const journal = useJournal();
   const { attempt, haptic } = useFeedback();
   const { offer } = useStageQuestions();
+  const onHand = `${item.quantity} on hand`;
+  useAnnouncement(onHand, onHand);
 
   async function step(by: number): Promise<void> {
     haptic();
@@ -31,7 +34,7 @@ export function Stepper({ item }: { item: Item }): ReactElement {
       <Text
         variant="name"
         role="status"
-        aria-label={`${item.quantity} on hand`}
+        aria-label={onHand}
         aria-live="polite"
         style={styles.count}
       >

@@ -9,14 +9,13 @@ import { announce } from '../../../shared/ui/announce';
 import { Button } from '../../../shared/ui/Button';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { RemarkLine } from '../../../shared/ui/form/FieldFrame';
-import { FormScroll } from '../../../shared/ui/form/FormScroll';
+import { FormScreen } from '../../../shared/ui/form/FormScreen';
 import { LeaveGuard } from '../../../shared/ui/form/LeaveGuard';
 import { NotesField } from '../../../shared/ui/form/NotesField';
 import { useCheckedForm } from '../../../shared/ui/form/useCheckedForm';
 import { useDraft } from '../../../shared/ui/form/useDraft';
 import { TopBar } from '../../../shared/ui/headers';
 import { Row } from '../../../shared/ui/Row';
-import { Screen } from '../../../shared/ui/Screen';
 import { useInventoryView } from '../list/inventoryView';
 import { useStageQuestions } from '../stageQuestions';
 import { ChosenFields } from './ChosenFields';
@@ -86,25 +85,25 @@ function ItemForm({ route: { params }, navigation }: ScreenProps<'ItemForm'>): R
       </Row>
     </>
   );
+  const header = (
+    <TopBar
+      exit="Cancel"
+      title={edited ? 'Edit item' : 'New item'}
+      subtitle={justSaved && `Saved ${justSaved.name}`}
+    />
+  );
   return (
-    <Screen isForm footer={footer}>
-      <TopBar
-        exit="Cancel"
-        title={edited ? 'Edit item' : 'New item'}
-        subtitle={justSaved && `Saved ${justSaved.name}`}
+    <FormScreen header={header} footer={footer}>
+      <TypedFields
+        form={form}
+        earlier={earlier}
+        supply={supply}
+        prefilled={edited ? undefined : unchanged}
+        first={edited ? undefined : firstBlank}
+        hasReadings={typeof edited?.humidityPct === 'number'}
       />
-      <FormScroll>
-        <TypedFields
-          form={form}
-          earlier={earlier}
-          supply={supply}
-          prefilled={edited ? undefined : unchanged}
-          first={edited ? undefined : firstBlank}
-          hasReadings={typeof edited?.humidityPct === 'number'}
-        />
-        <ChosenFields control={form.control} />
-        <NotesField control={form.control} name="notes" />
-      </FormScroll>
+      <ChosenFields control={form.control} />
+      <NotesField control={form.control} name="notes" />
       <LeaveGuard
         control={form.control}
         unchanged={unchanged}
@@ -112,7 +111,7 @@ function ItemForm({ route: { params }, navigation }: ScreenProps<'ItemForm'>): R
         gone={!!edited && !current}
         onDiscard={draft.discard}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
 import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
 import {
@@ -12,7 +12,7 @@ import { RemarkLine, type Remark } from '../../../shared/ui/form/FieldFrame';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
 import { humidityRemark } from '../../../shared/ui/form/humidityRemark';
-import { NAME_KEYBOARD, TextField } from '../../../shared/ui/form/TextField';
+import { NAME_KEYBOARD, TextField, type Focusable } from '../../../shared/ui/form/TextField';
 import type { Form } from '../../../shared/ui/form/useCheckedForm';
 import type { OriginSupply } from './originSupply';
 import { PurchaseDateField } from './PurchaseDateField';
@@ -57,9 +57,12 @@ export const TypedFields = memo(
     const supplied: Partial<Record<LineField, { from: string }>> = useSuppliedOrigin(form, supply);
     const source = (supplied.factory ?? supplied.country)?.from;
 
+    // The form's own setFocus waits for a timer, and a quick next letter would land in the old field.
+    const fields = useRef<Partial<Record<LineField, Focusable | null>>>({}).current;
+
     function moveOn(from: LineField): void {
       const next = ORDER.at(ORDER.indexOf(from) + 1);
-      if (next) form.setFocus(next);
+      if (next) fields[next]?.focus();
       else Keyboard.dismiss();
     }
 
@@ -71,6 +74,9 @@ export const TypedFields = memo(
       return (
         <TextField
           key={name}
+          ref={handle => {
+            fields[name] = handle;
+          }}
           {...(KEYPADS[name] ?? NAME_KEYBOARD)}
           control={form.control}
           name={name}

@@ -8,11 +8,12 @@ import type { Item, Stage } from '../../../shared/domain/records/item';
 import { brandAndLine, dotted, fullName } from '../../../shared/domain/text/format';
 import { useStack, type StackParams } from '../../../shared/navigation';
 import { useTheme } from '../../../shared/theme/theme';
+import { BarText } from '../../../shared/ui/BarText';
 import { Button } from '../../../shared/ui/Button';
 import { Loading } from '../../../shared/ui/EmptyState';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { RemarkLine } from '../../../shared/ui/form/FieldFrame';
-import { FormScroll } from '../../../shared/ui/form/FormScroll';
+import { FormScreen } from '../../../shared/ui/form/FormScreen';
 import { LeaveGuard } from '../../../shared/ui/form/LeaveGuard';
 import { useCheckedForm } from '../../../shared/ui/form/useCheckedForm';
 import { useDraft } from '../../../shared/ui/form/useDraft';
@@ -110,8 +111,8 @@ function OpenForm({ params, item, onOffer }: Props & { item: Item | undefined })
       </Row>
     </>
   );
-  return (
-    <Screen isForm footer={footer}>
+  const header = (
+    <>
       <TopBar
         exit="Cancel"
         title={edited ? 'Edit tasting' : 'New tasting'}
@@ -126,18 +127,22 @@ function OpenForm({ params, item, onOffer }: Props & { item: Item | undefined })
         )}
         {dateFitsInBar && date}
       </TopBar>
-      <DateRemark control={form.control} purchaseDate={item?.purchaseDate ?? null} />
-      <FormScroll>
-        {!dateFitsInBar && date}
-        {edited && item && (
-          <TextButton
-            label={`Open ${fullName(item)}`}
-            icon="archive-outline"
-            onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
-          />
-        )}
-        <TastingInputs control={form.control} identity={params} />
-      </FormScroll>
+      <BarText>
+        <DateRemark control={form.control} purchaseDate={item?.purchaseDate ?? null} />
+      </BarText>
+    </>
+  );
+  return (
+    <FormScreen header={header} footer={footer}>
+      {!dateFitsInBar && date}
+      {edited && item && (
+        <TextButton
+          label={`Open ${fullName(item)}`}
+          icon="archive-outline"
+          onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+        />
+      )}
+      <TastingInputs control={form.control} identity={params} />
       <LeaveGuard
         control={form.control}
         unchanged={unchanged}
@@ -145,7 +150,7 @@ function OpenForm({ params, item, onOffer }: Props & { item: Item | undefined })
         gone={gone}
         onDiscard={draft.discard}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
-  KeyboardAvoidingView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -9,6 +8,7 @@ import {
 } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useTheme } from '../../theme/theme';
+import { AboveKeyboard } from '../keyboard/AboveKeyboard';
 
 export interface OverlayProps {
   title: string;
@@ -31,7 +31,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   useEffect(() => setVisible(true), []);
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <View style={styles.fill}>
           <Modal
             visible={visible}
@@ -44,7 +44,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
             {children}
           </Modal>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Portal>
   );
 }

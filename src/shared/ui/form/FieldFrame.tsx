@@ -1,14 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { makeStyles, RADIUS } from '../../theme/theme';
+import { spoken } from '../spoken';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 const INSET = 12;
+
+export const fieldHeight = (textScale: number): number => 16 + 36 * textScale;
 
 /** The padding that keeps a field's value clear of its frame and label. */
 export function valueBox(textScale: number): ViewStyle {
   return {
-    minHeight: 16 + 36 * textScale,
+    minHeight: fieldHeight(textScale),
     paddingHorizontal: INSET,
     paddingTop: 7 + 16 * textScale,
     paddingBottom: 7,
@@ -25,7 +29,14 @@ export function errorRemark(message: string | undefined): Remark | undefined {
   return message ? { text: message, ink: 'error' } : undefined;
 }
 
-export function RemarkLine({ text, ink = 'muted', id }: Remark & { id?: string }): ReactElement {
+interface RemarkProps extends Remark {
+  id?: string;
+  /** The label of the field that it is about. */
+  about?: string;
+}
+
+export function RemarkLine({ text, ink = 'muted', id, about = '' }: RemarkProps): ReactElement {
+  useAnnouncement(ink === 'muted' ? undefined : spoken(about, text));
   return (
     <Text id={id} variant="small" ink={ink} role={ink === 'muted' ? undefined : 'alert'}>
       {text}
@@ -38,6 +49,7 @@ interface Props {
   empty: boolean;
   focused?: boolean;
   remark?: Remark;
+  labelId?: string;
   remarkId?: string;
   /** The control. It fills the frame, and carries the label as its own name. */
   children: ReactNode;
@@ -48,11 +60,14 @@ export function FieldFrame({
   empty,
   focused,
   remark,
+  labelId,
   remarkId,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
   const raised = focused || !empty;
+  // TalkBack drops the name of a filled input, and reads this label in its place if it can reach it.
+  const namesInput = Platform.OS === 'android' && labelId !== undefined;
   return (
     <View style={styles.field}>
       <View style={styles.box}>
@@ -64,13 +79,13 @@ export function FieldFrame({
             remark?.ink === 'error' && styles.wrong,
           ]}
         />
-        <View aria-hidden style={[styles.label, !raised && styles.resting]}>
-          <Text variant={raised ? 'small' : 'body'} ink="muted" numberOfLines={1}>
+        <View aria-hidden={!namesInput} style={[styles.label, !raised && styles.resting]}>
+          <Text id={labelId} variant={raised ? 'small' : 'body'} ink="muted" numberOfLines={1}>
             {label}
           </Text>
         </View>
       </View>
-      {remark && <RemarkLine {...remark} id={remarkId} />}
+      {remark && <RemarkLine {...remark} id={remarkId} about={label} />}
     </View>
   );
 }

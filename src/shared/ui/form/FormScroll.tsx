@@ -2,12 +2,13 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { EDGE, makeStyles } from '../../theme/theme';
 import { useTapGuard } from '../taps/tapGuard';
 
@@ -67,9 +68,18 @@ export function FormScroll({ children }: { children: ReactNode }): ReactElement 
     return { follow, resized: row => row === followed.current && follow(row) };
   });
 
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () =>
+      follower.follow(followed.current),
+    );
+    return () => listener.remove();
+  }, [follower]);
+
   return (
     <ScrollView
       ref={scroll}
+      // iOS would stop a scroll at the end of the view as it is before the keyboard has shrunk it.
+      scrollToOverflowEnabled
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (view.top = nativeEvent.contentOffset.y)}

@@ -4,7 +4,7 @@ import { MAX_NOTES } from '../../domain/records/limits';
 import { cleanText, codePoints } from '../../domain/text/clean';
 import { formatCount } from '../../domain/text/format';
 import { useTheme } from '../../theme/theme';
-import type { Remark } from './FieldFrame';
+import { fieldHeight, type Remark } from './FieldFrame';
 import { FormRow, useFormRoom } from './FormScroll';
 import { TextField } from './TextField';
 import type { FormControl } from './useCheckedForm';
@@ -26,7 +26,7 @@ interface Props<Input extends FieldValues> {
 export function NotesField<Input extends FieldValues>(props: Props<Input>): ReactElement {
   const { textScale } = useTheme();
   // Never taller than the keyboard leaves room for, so that the line being typed is in view.
-  const height = Math.max(52 * textScale, Math.min(172 * textScale, useFormRoom() - 40));
+  const height = Math.max(fieldHeight(textScale), Math.min(172 * textScale, useFormRoom() - 40));
   return (
     <FormRow>
       <TextField {...props} label="Notes" hint={notesCount} multiline style={{ height }} />

@@ -1,4 +1,12 @@
-import { useEffect, useId, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useId,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import type { TextInput, TextInputProps } from 'react-native';
 import { makeStyles } from '../../theme/theme';
@@ -11,10 +19,15 @@ import type { FormControl } from './useCheckedForm';
 /** Autocorrect would rewrite Spanish names. */
 export const NAME_KEYBOARD = { autoCapitalize: 'words', autoCorrect: false } as const;
 
+export interface Focusable {
+  focus(): void;
+}
+
 interface Props<Input extends FieldValues> extends Omit<TextInputProps, 'onFocus'> {
   control: FormControl<Input>;
   name: FieldPathByValue<Input, string>;
   label: string;
+  ref?: Ref<Focusable>;
   /** What to say under the field while it has no error. */
   hint?: (value: string) => Remark | undefined;
   onFocus?: () => void;
@@ -26,6 +39,7 @@ export function TextField<Input extends FieldValues>({
   control,
   name,
   label,
+  ref,
   hint,
   onFocus,
   replaceable,
@@ -37,7 +51,7 @@ export function TextField<Input extends FieldValues>({
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const reveal = useReveal();
-  const remarkId = useId();
+  const [labelId, remarkId] = [useId(), useId()];
   const selecting = replaceable?.(field.value) ? SELECT_ON_FOCUS : {};
   const remark = errorRemark(fieldState.error?.message) ?? hint?.(field.value);
 
@@ -45,13 +59,13 @@ export function TextField<Input extends FieldValues>({
     if (focused) reveal();
   }, [focused, reveal]);
 
-  // The field may have the focus already, and be scrolled out of sight.
-  useImperativeHandle(field.ref, () => ({
-    focus() {
-      input.current?.focus();
-      reveal();
-    },
-  }));
+  function focus(): void {
+    input.current?.focus();
+    // The field may have had the focus already, and be scrolled out of sight.
+    reveal();
+  }
+  useImperativeHandle(field.ref, () => ({ focus }));
+  useImperativeHandle(ref, () => ({ focus }));
 
   return (
     <FieldFrame
@@ -59,6 +73,7 @@ export function TextField<Input extends FieldValues>({
       empty={field.value === ''}
       focused={focused}
       remark={remark}
+      labelId={labelId}
       remarkId={remarkId}
     >
       <TextBox
@@ -66,6 +81,7 @@ export function TextField<Input extends FieldValues>({
         {...selecting}
         ref={input}
         aria-label={label}
+        aria-labelledby={labelId}
         aria-invalid={fieldState.invalid}
         aria-describedby={remark && remarkId}
         accessibilityHint={remark?.text}

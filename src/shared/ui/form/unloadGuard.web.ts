@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-/** Has the browser ask before a reload or its own Back button drops the changes. */
+/** Has the browser ask before a reload or a closed tab drops the changes. */
 export function useUnloadGuard(changed: boolean): void {
   useEffect(() => {
     if (!changed) return undefined;

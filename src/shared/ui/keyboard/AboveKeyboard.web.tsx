@@ -1,0 +1,2 @@
+// A browser keeps the whole page above the keyboard.
+export { View as AboveKeyboard } from 'react-native';

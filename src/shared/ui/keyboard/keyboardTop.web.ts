@@ -1,0 +1,4 @@
+/** A browser makes the page itself shorter, so the keyboard covers none of it. */
+export function useKeyboardTop(): number {
+  return Infinity;
+}
