@@ -1,13 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Shell } from './src/features/shell/Shell';
 import { lightTap } from './src/services/haptics';
 import { JournalContext } from './src/services/journal/context';
-import { createJournal } from './src/services/journal/journal';
-import type { LaunchSettings } from './src/services/journal/launchSettings';
+import type { Journal } from './src/services/journal/journal';
 import { UiProvider } from './src/shared/ui/UiProvider';
 
-export function App({ launch }: { launch: LaunchSettings }): ReactElement {
-  const [journal] = useState(() => createJournal(launch));
+export function App({ journal }: { journal: Journal }): ReactElement {
   return (
     <JournalContext value={journal}>
       <UiProvider haptic={lightTap}>

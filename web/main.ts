@@ -1,5 +1,7 @@
-import { deviceSettings } from '../src/services/device';
+import { createDriver } from '../src/services/repository/driver';
 
-// Made first, so that SQLite starts in its worker while the screens' script is being compiled.
-const launch = deviceSettings();
-import('./mount').then(({ mount }) => mount(launch));
+// SQLite takes longer to start than the screens, so it is set going before their script is fetched.
+// A failure here comes again when the journal opens, and is shown then.
+const driver = createDriver();
+driver.list().catch(() => undefined);
+import('./mount').then(({ mount }) => mount(driver));

@@ -35,7 +35,7 @@ export function changedFields<T extends object>(before: T, after: Partial<T>): P
 }
 
 export function differs<T extends object>(before: T, after: Partial<T>): boolean {
-  return Object.keys(changedFields(before, after)).length > 0;
+  return before !== after && Object.keys(changedFields(before, after)).length > 0;
 }
 
 type Derive<K, V> = (key: K) => V;

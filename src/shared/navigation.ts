@@ -6,7 +6,7 @@ import type {
 import { useEffect } from 'react';
 import type { FormIdentity } from './domain/records/drafts';
 import type { SheetTable } from './domain/sheetTable';
-import { useInView } from './ui/inView';
+import { useInViewAnd } from './ui/inView';
 
 export type TabParams = {
   Inventory: undefined;
@@ -71,8 +71,8 @@ export function returnToOpen<Name extends 'ItemForm' | 'TastingForm'>(
 /** Closes a screen whose record was deleted, as soon as it is the one on top. */
 export function useLeaveWhen(gone: boolean): void {
   const navigation = useStack();
-  const inView = useInView();
+  const leaving = useInViewAnd(gone);
   useEffect(() => {
-    if (gone && inView) navigation.goBack();
-  }, [gone, inView, navigation]);
+    if (leaving) navigation.goBack();
+  }, [leaving, navigation]);
 }

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
-import { filesUnder, INFO_PLIST, readCode, readPlist } from './files';
+import { GLYPHS } from '../../src/shared/ui/iconSet';
+import { filesUnder, INFO_PLIST, readCode, readJson, readPlist } from './files';
 import { filesInPhase } from './xcodeProject';
 
 const ICON_FONT = 'node_modules/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
@@ -25,4 +26,11 @@ test('Android packages assets/fonts and the one icon font', () => {
 
 test('neither phone project holds a copy of a font', () => {
   expect([...filesUnder('android'), ...filesUnder('ios')].filter(isFont)).toEqual([]);
+});
+
+test('each icon is at its place in the icon font', () => {
+  const all = readJson(
+    'node_modules/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json',
+  );
+  expect(all).toMatchObject(GLYPHS);
 });

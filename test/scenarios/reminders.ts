@@ -108,9 +108,9 @@ export const reminders: Scenarios = {
     await startWithReminders(user, [fresh('Corona')]);
     await user.tap(/^Corona/);
     await user.denyNotifications();
-    await user.tap('Increase quantity');
+    await user.tap('Mark checked');
     await user.see("Slowleaf can't send reminders");
     await user.tap('Not now');
-    await user.see('2 on hand', 'Reminders are off');
+    await user.see('Last checked today', 'Reminders are off');
   },
 };

@@ -48,6 +48,16 @@ test.each([
 
 test('the stepper draws neither the tastings nor a covered screen again', async () => {
   await user.tap('Timeline', 'Insights', 'Inventory', OPEN_FAVORITE);
-  expect(await textsDrawnBy(() => user.tap('Increase quantity'))).toBeLessThanOrEqual(30);
+  expect(await textsDrawnBy(() => user.tap('Increase quantity'))).toBeLessThanOrEqual(5);
   await user.see('49 on hand');
+});
+
+test('going back draws nothing of an unchanged screen again', async () => {
+  await user.tap(OPEN_FAVORITE, 'Add tasting');
+  expect(await textsDrawnBy(() => user.tap('Cancel', 'Back'))).toBe(0);
+});
+
+test('moving to the next field draws only that field again', async () => {
+  await user.tap('Add item');
+  expect(await textsDrawnBy(() => user.type({ Quantity: '2' }))).toBeLessThanOrEqual(2);
 });

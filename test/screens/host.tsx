@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { App } from '../../App';
 import { createFlagStorage } from '../../src/services/flags';
+import { openJournal } from '../../src/services/journal/journal';
 import { replaceRecords } from '../../src/shared/domain/records/changes';
 import { androidCalendar } from '../native/datePicker';
 import { NOW, userOf, type Host, type Words } from '../scenarios/user';
@@ -58,7 +59,9 @@ export function userOn(device) {
   jest.useFakeTimers({ now: NOW });
 
   async function open() {
-    render(<App launch={{ ...device.launch(), flagStorage, files, clock: Date.now }} />);
+    render(
+      <App journal={openJournal({ ...device.launch(), flagStorage, files, clock: Date.now })} />,
+    );
     await settle();
   }
 

@@ -12,7 +12,7 @@ import { Sheet } from '../../shared/ui/feedback/Sheet';
 import { USUAL_RANGE } from '../../shared/ui/form/humidityRemark';
 import { Humidity } from '../../shared/ui/Humidity';
 import { Icon } from '../../shared/ui/Icon';
-import { useInView } from '../../shared/ui/inView';
+import { useInViewAnd } from '../../shared/ui/inView';
 import { Row } from '../../shared/ui/Row';
 import { spoken } from '../../shared/ui/spoken';
 import { Text } from '../../shared/ui/Text';
@@ -26,12 +26,12 @@ const READINGS_SHOWN = 3;
 export const ItemHumidity = memo(({ itemId }: { itemId: string }): ReactElement => {
   const journal = useJournal();
   const navigation = useStack();
-  const inView = useInView();
   const today = useToday();
   const { colors } = useTheme();
   const pct = useSelect(state => state.items.get(itemId)?.humidityPct ?? null);
   const readings = useReadings(itemId);
   const [logging, setLogging] = useState<Item[] | null>(null);
+  const inView = useInViewAnd(logging !== null);
   const close = (): void => setLogging(null);
 
   const latest = readings

@@ -8,7 +8,7 @@ import { lastEnteredFirst, type Round } from '../../shared/domain/records/entrie
 import { countOf } from '../../shared/domain/text/format';
 import { Chip } from '../../shared/ui/Chip';
 import { Sheet } from '../../shared/ui/feedback/Sheet';
-import { useInView } from '../../shared/ui/inView';
+import { useInViewAnd } from '../../shared/ui/inView';
 import { Row } from '../../shared/ui/Row';
 import { TextButton } from '../../shared/ui/TextButton';
 import { ReadingFields } from './ReadingFields';
@@ -68,15 +68,15 @@ function RoundFields({ onClose }: { onClose: () => void }): ReactElement {
 
 /** Opens the sheet for a round: one reading for all the items of a location. */
 export function RoundButton(): ReactElement | null {
-  const inView = useInView();
   const [logging, setLogging] = useState(false);
+  const showsSheet = useInViewAnd(logging);
   const items = useSelectInView(state => state.items);
   const close = (): void => setLogging(false);
   if ([...items.values()].every(item => item.stage === 'Finished')) return null;
   return (
     <>
       <TextButton label="Log humidity" icon="water-plus-outline" onPress={() => setLogging(true)} />
-      {logging && inView && (
+      {showsSheet && (
         <Sheet title="Log humidity" onClose={close}>
           <RoundFields onClose={close} />
         </Sheet>

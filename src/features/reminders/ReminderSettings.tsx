@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useJournal, useSelect, useSelectInView } from '../../services/journal/context';
 import type { JournalState } from '../../services/journal/state';
+import { oncePer } from '../../shared/collections';
 import { dayOf, formatNearDay } from '../../shared/domain/days';
 import { REMINDER_INTERVALS } from '../../shared/domain/records/settings';
 import { checksAhead } from '../../shared/domain/reminders/due';
@@ -11,7 +12,7 @@ import { LiveText } from '../../shared/ui/LiveText';
 import { Segmented } from '../../shared/ui/Segmented';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
 
-function whatIsNext(state: JournalState): string {
+const whatIsNext = oncePer((state: JournalState): string => {
   const { settings, now } = state;
   if (!settings.agingReminders) return 'Reminders are off.';
   const { due, next } = checksAhead(state, now);
@@ -20,7 +21,7 @@ function whatIsNext(state: JournalState): string {
     next && `Next check: ${formatNearDay(dayOf(next.at), dayOf(now))}, ${next.item.name}`,
   ];
   return lines.filter(Boolean).join('\n') || 'Nothing is aging right now.';
-}
+});
 
 export function ReminderSettings(): ReactElement {
   const journal = useJournal();

@@ -1,16 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { InViewContext } from '../../shared/ui/inView';
 import { useShieldOnChange } from '../../shared/ui/taps/tapGuard';
 import { COVERING } from './covering';
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const inView = useIsFocused();
+  const [store] = useState(() => createStore(() => inView));
+  useLayoutEffect(() => store.setState(inView), [store, inView]);
   useShieldOnChange(inView);
   return (
     <View style={[styles.scene, !inView && styles.covered]}>
-      <InViewContext value={inView}>{children}</InViewContext>
+      <InViewContext value={store}>{children}</InViewContext>
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { useJournal, useSelect } from '../../services/journal/context';
+import type { ReactElement } from 'react';
+import { useSelect } from '../../services/journal/context';
 import { Loading } from '../../shared/ui/EmptyState';
 import { InventoryViewProvider } from '../inventory/list/inventoryView';
 import { useRescueOffer } from '../settings/useRescue';
@@ -9,13 +9,9 @@ import { Stack } from './Stack';
 import { StorageFailure } from './StorageFailure';
 import { useUndoToasts } from './useUndoToasts';
 
-/** Opens the journal, and shows the app or what stands in its way. */
+/** Shows the app, or what stands in its way. */
 export function Shell(): ReactElement {
-  const { load } = useJournal();
   const status = useSelect(state => state.status);
-  useEffect(() => {
-    load();
-  }, [load]);
 
   useUndoToasts();
   useRescueOffer();

@@ -70,6 +70,7 @@ function TastingFormScreen({ route }: ScreenProps<'TastingForm'>): ReactElement 
   return <TastingForm params={route.params} onOffer={useStageQuestions().offer} />;
 }
 
+/** Metro runs a module when it is first used, so `getComponent` keeps a screen out of start-up. */
 export function Stack({ back }: { back: BackProps }): ReactElement {
   const theme = useTheme();
   const forNavigation = useMemo(() => navigationTheme(theme), [theme]);
@@ -78,12 +79,12 @@ export function Stack({ back }: { back: BackProps }): ReactElement {
       <Navigator screenLayout={inScene} screenOptions={OPTIONS}>
         <Screen name="Tabs" component={Home} />
         <Screen name="ItemDetail" component={ItemDetailScreen} />
-        <Screen name="ItemForm" component={ItemFormScreen} />
-        <Screen name="Readings" component={ReadingsScreen} />
+        <Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+        <Screen name="Readings" getComponent={() => ReadingsScreen} />
         <Screen name="TastingForm" component={TastingFormScreen} />
-        <Screen name="ChooseCigar" component={ChooseCigarScreen} />
+        <Screen name="ChooseCigar" getComponent={() => ChooseCigarScreen} />
         <Screen name="Import" getComponent={getImportScreen} />
-        <Screen name="YearComparison" component={YearComparisonScreen} />
+        <Screen name="YearComparison" getComponent={() => YearComparisonScreen} />
       </Navigator>
     </NavigationContainer>
   );

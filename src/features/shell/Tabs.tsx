@@ -75,8 +75,12 @@ export function Tabs(): ReactElement {
       })}
     >
       <Screen name="Inventory" component={Inventory} options={tab('archive-outline')} />
-      <Screen name="Timeline" component={TimelineScreen} options={tab('timeline-clock-outline')} />
-      <Screen name="Insights" component={InsightsScreen} options={tab('chart-donut')} />
+      <Screen
+        name="Timeline"
+        getComponent={() => TimelineScreen}
+        options={tab('timeline-clock-outline')}
+      />
+      <Screen name="Insights" getComponent={() => InsightsScreen} options={tab('chart-donut')} />
       <Screen name="Settings" component={Settings} options={tab('cog-outline')} />
     </Navigator>
   );

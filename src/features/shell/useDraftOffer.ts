@@ -3,7 +3,7 @@ import { useJournal } from '../../services/journal/context';
 import type { JournalState } from '../../services/journal/state';
 import { useStack } from '../../shared/navigation';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
-import { useInView } from '../../shared/ui/inView';
+import { useInViewAnd } from '../../shared/ui/inView';
 import { itemDraftWords } from '../inventory/form/useOpenItemForm';
 import { tastingDraftWords } from '../tastings/draftWords';
 import { useResumeTasting } from '../tastings/useOpenTasting';
@@ -14,8 +14,8 @@ export function useDraftOffer(): void {
   const { ask, attempt } = useFeedback();
   const navigation = useStack();
   const resumeTasting = useResumeTasting();
-  const inView = useInView();
   const atLaunch = useRef<JournalState | null>(store.getState());
+  const inView = useInViewAnd(atLaunch.current !== null);
 
   const offer = useEffectEvent(async ({ drafts, itemDraft }: JournalState) => {
     const all = [...drafts.values(), ...(itemDraft ? [itemDraft] : [])];

@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ageAt, formatDay } from '../../shared/domain/days';
 import type { Tasting } from '../../shared/domain/records/entries';
-import { strengthLabel } from '../../shared/domain/text/format';
+import { strengthLabel } from '../../shared/domain/records/labels';
 import { TagBadges } from '../../shared/ui/Badge';
 import { Card } from '../../shared/ui/Card';
 import { Row } from '../../shared/ui/Row';
 import { spoken } from '../../shared/ui/spoken';
-import { Text } from '../../shared/ui/Text';
 import { Stars, starsLabel } from '../../shared/ui/Stars';
+import { Text } from '../../shared/ui/Text';
 import type { OpenTasting } from './useOpenTasting';
 
 interface Props {

@@ -2,8 +2,9 @@ import type { ById } from '../../shared/collections';
 import { formatDay, isDay } from '../../shared/domain/days';
 import type { Draft } from '../../shared/domain/records/drafts';
 import type { Item } from '../../shared/domain/records/item';
+import { fullName } from '../../shared/domain/records/labels';
 import { cleanLine } from '../../shared/domain/text/clean';
-import { fullName, startOf } from '../../shared/domain/text/format';
+import { startOf } from '../../shared/domain/text/format';
 import { draftExcerpt, type DraftWords } from '../../shared/ui/form/draftQuestion';
 import { starsLabel } from '../../shared/ui/Stars';
 

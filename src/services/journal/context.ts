@@ -1,4 +1,11 @@
-import { createContext, useContext, useMemo, useRef } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
 import { useStore } from 'zustand';
 import type { Day } from '../../shared/domain/days';
 import { readingsOf, type AnyReading } from '../../shared/domain/humidity/readings';
@@ -6,7 +13,7 @@ import type { Tasting } from '../../shared/domain/records/entries';
 import type { Item } from '../../shared/domain/records/item';
 import { entriesOf } from '../../shared/domain/records/records';
 import { isDue } from '../../shared/domain/reminders/due';
-import { useInView } from '../../shared/ui/inView';
+import { InViewContext } from '../../shared/ui/inView';
 import type { Journal } from './journal';
 import type { JournalState } from './state';
 
@@ -24,10 +31,18 @@ export function useSelect<T>(selector: (state: JournalState) => T): T {
 
 /** Holds its value while the screen is covered, so that a save elsewhere costs this screen nothing. */
 export function useSelectInView<T>(selector: (state: JournalState) => T): T {
-  const inView = useInView();
+  const { store } = useJournal();
+  const inView = useContext(InViewContext);
   const shown = useRef<{ value: T }>(undefined);
-  const value = useSelect(state =>
-    inView || !shown.current ? selector(state) : shown.current.value,
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const stops = [store.subscribe(onChange), inView.subscribe(onChange)];
+      return () => stops.forEach(stop => stop());
+    },
+    [store, inView],
+  );
+  const value = useSyncExternalStore(subscribe, () =>
+    inView.getState() || !shown.current ? selector(store.getState()) : shown.current.value,
   );
   shown.current = { value };
   return value;
@@ -51,7 +66,7 @@ export function useToday(): Day {
 }
 
 export function useTastings(itemId: string): readonly Tasting[] {
-  return useSelect(state => entriesOf(state.tastings, itemId));
+  return useSelectInView(state => entriesOf(state.tastings, itemId));
 }
 
 export function useReadings(itemId: string): readonly AnyReading[] {

@@ -1,5 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import type { ById } from '../../shared/collections';
 import { dayOf, type Day } from '../../shared/domain/days';
+import { sameButForCount } from '../../shared/domain/items/itemFields';
+import type { Item } from '../../shared/domain/records/item';
 import type { Files } from '../files/files';
 import type { Notifier } from '../notifications/notifications';
 import { dataCommands, type DataCommands } from './dataCommands';
@@ -38,6 +41,14 @@ export interface Journal
   openNotificationSettings: Notifier['openSettings'];
 }
 
+function sameForReminders(before: ById<Item>, after: ById<Item>): boolean {
+  if (before === after) return true;
+  return (
+    before.size === after.size &&
+    [...after.values()].every(item => sameButForCount(before.get(item.id), item))
+  );
+}
+
 export function createJournal(launch: LaunchSettings): Journal {
   const { notifier, files, clock } = launch;
   const store: JournalStore = createStore(() => initialState(clock()));
@@ -46,7 +57,7 @@ export function createJournal(launch: LaunchSettings): Journal {
   const reminders = createReminderSync(store, writer, launch);
 
   store.subscribe(({ items, settings, historyLoaded, flags }, before) => {
-    const same = items === before.items && settings === before.settings;
+    const same = settings === before.settings && sameForReminders(before.items, items);
     if (!historyLoaded || (same && before.historyLoaded)) return;
     store.setState({ now: clock() });
     if (items.size > 0 && !flags.journalKept) writer.remember({ journalKept: true });
@@ -76,4 +87,11 @@ export function createJournal(launch: LaunchSettings): Journal {
     onReminderOpened: listener => notifier.onOpen(listener),
     openNotificationSettings: () => notifier.openSettings(),
   };
+}
+
+/** A journal that has begun to load, so that the database works while the screens are being built. */
+export function openJournal(launch: LaunchSettings): Journal {
+  const journal = createJournal(launch);
+  journal.load();
+  return journal;
 }

@@ -8,7 +8,10 @@ const LOCK_PATIENCE = 1500;
 /** Only one page can have the files open. The lock is held for as long as this one lives. */
 function claim(): Promise<void> {
   return new Promise((resolve, reject) => {
-    const hold = (): Promise<never> => new Promise(() => resolve());
+    function hold(): Promise<never> {
+      askForLastingStorage();
+      return new Promise(() => resolve());
+    }
     navigator.locks
       .request('slowleaf', { signal: AbortSignal.timeout(LOCK_PATIENCE) }, hold)
       .catch((error: Error) =>
@@ -21,7 +24,7 @@ function claim(): Promise<void> {
 export function createDriver(): Driver {
   const waiting = new Map<number, (answer: WorkerAnswer) => void>();
   let lastId = 0;
-  let claimed = false;
+  let claiming: Promise<void> | undefined;
 
   function startWorker(): Worker {
     const started = new Worker(new URL('./sqlite.worker.ts', import.meta.url), { type: 'module' });
@@ -34,18 +37,17 @@ export function createDriver(): Driver {
     return started;
   }
 
-  // Started at once, so that SQLite compiles while the first screen is being built.
   let worker: Worker | undefined = startWorker();
 
   async function ask<Name extends keyof WorkerCalls>(
     call: Name,
     ...args: Parameters<WorkerCalls[Name]>
   ): Promise<Awaited<ReturnType<WorkerCalls[Name]>>> {
-    if (!claimed) {
-      await claim();
-      claimed = true;
-      askForLastingStorage();
-    }
+    claiming ??= claim().catch((error: unknown) => {
+      claiming = undefined;
+      throw error;
+    });
+    await claiming;
     const request: WorkerRequest = { id: ++lastId, call, args };
     const answer = await new Promise<WorkerAnswer>(resolve => {
       waiting.set(request.id, resolve);

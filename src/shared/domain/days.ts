@@ -17,7 +17,7 @@ const DAY_FORMAT = 'YYYY-MM-DD';
 // UTC has every day and no daylight saving, so it serves as a calendar without a zone.
 const midnightUtc = (day: Day): Instant =>
   Date.UTC(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)));
-const onCalendar = (day: Day): moment.Moment => moment.utc(day, DAY_FORMAT);
+const onCalendar = (day: Day): moment.Moment => moment.utc(midnightUtc(day));
 
 /** The local day of an instant. Runs for every aging item at each sync, where moment is too slow. */
 export function dayOf(instant: Instant): Day {

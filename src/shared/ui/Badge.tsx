@@ -1,8 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { fromKeys, keysOf } from '../collections';
 import type { FlavorTag } from '../domain/records/flavors';
 import type { Palette } from '../theme/colors';
-import { RADIUS, useTheme } from '../theme/theme';
+import { makeStyles, RADIUS, useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -15,14 +16,22 @@ interface Props {
 
 export const Badge = memo(({ label, tone, icon }: Props): ReactElement => {
   const { colors, textScale } = useTheme();
-  const { fill, ink } = colors.tones[tone];
-  return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
-      {icon && <Icon name={icon} size={14 * textScale} color={ink} />}
-      <Text variant="smallStrong" style={{ color: ink }}>
+  const toned = useTones()[tone];
+  // One view instead of two: a list draws several badges for each row.
+  if (!icon)
+    return (
+      <Text variant="smallStrong" style={[styles.pill, toned]}>
         {label}
       </Text>
-    </View>
+    );
+  const { fill, ink } = colors.tones[tone];
+  return (
+    <Row gap={4} style={[styles.pill, { backgroundColor: fill }]}>
+      <Icon name={icon} size={14 * textScale} color={ink} />
+      <Text variant="smallStrong" style={toned}>
+        {label}
+      </Text>
+    </Row>
   );
 });
 
@@ -51,11 +60,14 @@ export function TagBadges({ tags, children }: TagsProps): ReactElement | null {
   );
 }
 
+const useTones = makeStyles(({ colors: { tones } }) =>
+  fromKeys(keysOf(tones), tone => ({ color: tones[tone].ink, backgroundColor: tones[tone].fill })),
+);
+
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
+  pill: {
+    flexShrink: 0,
+    overflow: 'hidden',
     paddingHorizontal: 8,
     paddingVertical: 3,
     borderRadius: RADIUS.pill,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Divider as PaperDivider } from 'react-native-paper';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { EDGE, makeStyles, RADIUS } from '../theme/theme';
 import { Touch } from './Touch';
 

@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import Glyph from 'react-native-vector-icons/MaterialCommunityIcons';
-import glyphs from 'react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import Glyph, { GLYPHS } from './iconSet';
 
-export type IconName = keyof typeof glyphs;
+export type IconName = keyof typeof GLYPHS;
 
 interface Props {
   /** Several stand side by side, at the cost of one. */
@@ -16,7 +15,7 @@ export const Icon = memo(({ name, size, color }: Props): ReactElement => {
   const [first, ...others] = [name].flat();
   return (
     <Glyph name={first} size={size} color={color} aria-hidden>
-      {String.fromCodePoint(...others.map(other => glyphs[other]))}
+      {String.fromCodePoint(...others.map(other => GLYPHS[other]))}
     </Glyph>
   );
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { oncePerValue } from '../collections';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -11,13 +12,15 @@ interface Props extends ViewProps {
   baseline?: boolean;
 }
 
+const gapStyle = oncePerValue(gap => StyleSheet.create({ row: { columnGap: Number(gap) } }).row);
+
 export function Row({ gap = 8, spread, wrap, baseline, style, ...props }: Props): ReactElement {
   return (
     <View
       {...props}
       style={[
         styles.row,
-        { columnGap: gap },
+        gapStyle(gap),
         spread && styles.spread,
         wrap && styles.wrap,
         baseline && styles.baseline,

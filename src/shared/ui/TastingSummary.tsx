@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TastingFields } from '../domain/records/entries';
 import type { ItemFields } from '../domain/records/item';
-import { brandAndLine } from '../domain/text/format';
+import { brandAndLine } from '../domain/records/labels';
 import { makeStyles } from '../theme/theme';
 import { TagBadges } from './Badge';
 import { Card } from './Card';

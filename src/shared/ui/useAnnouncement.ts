@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { announce } from './announce';
-import { useInView } from './inView';
+import { InViewContext } from './inView';
 
 /** Long enough that a text which changes with each key is spoken only once typing pauses. */
 const PAUSE = 500;
@@ -11,9 +11,9 @@ const PAUSE = 500;
  */
 export function useAnnouncement(text: string | undefined, known?: string): void {
   const said = useRef(known);
-  const inView = useInView();
+  const inView = useContext(InViewContext);
   useEffect(() => {
-    const isNews = inView && text !== said.current;
+    const isNews = inView.getState() && text !== said.current;
     said.current = text;
     if (!text || !isNews) return undefined;
     const timer = setTimeout(() => announce(text), PAUSE);

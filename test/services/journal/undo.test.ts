@@ -23,7 +23,7 @@ const UNDOABLE = {
   },
   deleteReading(journal, state, n) {
     const id = pickOf(state.items, n)?.id ?? 'gone';
-    return journal.deleteReading(id, pickOf(readingsOf(state, id), n >> 2)?.id);
+    return journal.deleteReading(id, pickOf(readingsOf(state, id), Math.floor(n / 4))?.id);
   },
   deleteRound: (journal, { rounds }, n) => journal.deleteRound(pickOf(rounds, n)?.id),
   discardDraft: (journal, { drafts }, n) =>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../../shared/domain/records/item';
-import { strengthLabel } from '../../../shared/domain/text/format';
+import { strengthLabel } from '../../../shared/domain/records/labels';
 import { TagBadges } from '../../../shared/ui/Badge';
 import { Card, Divider } from '../../../shared/ui/Card';
 import { Row } from '../../../shared/ui/Row';

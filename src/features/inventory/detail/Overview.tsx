@@ -1,9 +1,11 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useItem, useJournal, useToday } from '../../../services/journal/context';
 import { formatDay, timeBetween } from '../../../shared/domain/days';
+import { sameButForCount } from '../../../shared/domain/items/itemFields';
 import { STAGES, type Item, type Stage } from '../../../shared/domain/records/item';
-import { brandAndLine, dotted } from '../../../shared/domain/text/format';
+import { brandAndLine } from '../../../shared/domain/records/labels';
+import { dotted } from '../../../shared/domain/text/format';
 import { makeStyles } from '../../../shared/theme/theme';
 import { Card, Divider } from '../../../shared/ui/Card';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
@@ -53,28 +55,41 @@ export interface OverviewProps {
   Readings: ComponentType<{ itemId: string }>;
 }
 
+/** The item's name, stage and facts, which the stepper need not redraw. */
+const Description = memo(
+  ({ item }: { item: Item }): ReactElement => {
+    const styles = useStyles();
+    const maker = dotted(brandAndLine(item), item.vitola);
+    return (
+      <>
+        <View style={styles.head}>
+          <View>
+            <Text variant={item.name.length > LONG_NAME ? 'headline' : 'title'} role="heading">
+              {item.name}
+            </Text>
+            {maker !== '' && (
+              <Text variant="detail" ink="muted">
+                {maker}
+              </Text>
+            )}
+          </View>
+          <StageControl item={item} />
+        </View>
+        <Facts item={item} />
+      </>
+    );
+  },
+  (before, after) => sameButForCount(before.item, after.item),
+);
+
 /** All of the detail screen that stands above the tastings. */
 export function Overview({ itemId, Check, Readings }: OverviewProps): ReactElement | null {
   const styles = useStyles();
   const item = useItem(itemId);
   if (!item) return null;
-  const maker = dotted(brandAndLine(item), item.vitola);
   return (
     <>
-      <View style={styles.head}>
-        <View>
-          <Text variant={item.name.length > LONG_NAME ? 'headline' : 'title'} role="heading">
-            {item.name}
-          </Text>
-          {maker !== '' && (
-            <Text variant="detail" ink="muted">
-              {maker}
-            </Text>
-          )}
-        </View>
-        <StageControl item={item} />
-      </View>
-      <Facts item={item} />
+      <Description item={item} />
       <Card>
         <View style={styles.stock}>
           <Row wrap spread>

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { announce } from '../../../shared/ui/announce';
 import { Button } from '../../../shared/ui/Button';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
+import { AfterFirstDraw } from '../../../shared/ui/firstDraw';
 import { RemarkLine } from '../../../shared/ui/form/FieldFrame';
 import { FormScreen } from '../../../shared/ui/form/FormScreen';
 import { LeaveGuard } from '../../../shared/ui/form/LeaveGuard';
@@ -102,8 +103,10 @@ function ItemForm({ route: { params }, navigation }: ScreenProps<'ItemForm'>): R
         first={edited ? undefined : firstBlank}
         hasReadings={typeof edited?.humidityPct === 'number'}
       />
-      <ChosenFields control={form.control} />
-      <NotesField control={form.control} name="notes" />
+      <AfterFirstDraw>
+        <ChosenFields control={form.control} />
+        <NotesField control={form.control} name="notes" />
+      </AfterFirstDraw>
       <LeaveGuard
         control={form.control}
         unchanged={unchanged}

@@ -1,5 +1,6 @@
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInputProps } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
 import {
   TYPED_FIELDS,
@@ -37,6 +38,16 @@ const KEYPADS: Partial<
 
 const READINGS_STAY = { text: 'A new value adds a reading. Left blank, the readings stay' };
 
+interface FocusProps {
+  name: LineField;
+  lastFocused: StoreApi<LineField | null>;
+  children: ReactElement;
+}
+
+function WhenFocused({ name, lastFocused, children }: FocusProps): ReactElement | null {
+  return useStore(lastFocused, last => last === name) ? children : null;
+}
+
 interface Props {
   form: Form<ItemInput>;
   /** The items to learn from. */
@@ -52,8 +63,9 @@ interface Props {
 export const TypedFields = memo(
   ({ form, earlier, supply, prefilled, first, hasReadings }: Props): ReactElement => {
     const { narrow } = useTheme();
-    // Not cleared on blur: the suggestions would vanish under the finger that is choosing one.
-    const [active, setActive] = useState<LineField>();
+    // A store, so that Next does not redraw every field. It is not cleared on blur: the suggestions
+    // would vanish under the finger that is choosing one.
+    const [lastFocused] = useState(() => createStore<LineField | null>(() => null));
     const supplied: Partial<Record<LineField, { from: string }>> = useSuppliedOrigin(form, supply);
     const source = (supplied.factory ?? supplied.country)?.from;
 
@@ -86,26 +98,28 @@ export const TypedFields = memo(
           autoFocus={name === first}
           enterKeyHint={name === ORDER.at(-1) ? 'done' : 'next'}
           submitBehavior="submit"
-          onFocus={() => setActive(name)}
+          onFocus={() => lastFocused.setState(name)}
           onSubmitEditing={() => moveOn(name)}
         />
       );
     }
 
     function row(names: LineField[], beside?: ReactElement): ReactElement {
-      const suggested = names.find(name => name === active && name !== 'name' && !KEYPADS[name]);
-      const suggestions = suggested && (
-        <SuggestionChips
-          key={suggested}
-          control={form.control}
-          field={suggested}
-          earlier={earlier}
-          onChoose={value => {
-            form.setValue(suggested, value, { shouldValidate: true });
-            moveOn(suggested);
-          }}
-        />
-      );
+      const suggestions = names
+        .filter(name => name !== 'name' && !KEYPADS[name])
+        .map(suggested => (
+          <WhenFocused key={suggested} name={suggested} lastFocused={lastFocused}>
+            <SuggestionChips
+              control={form.control}
+              field={suggested}
+              earlier={earlier}
+              onChoose={value => {
+                form.setValue(suggested, value, { shouldValidate: true });
+                moveOn(suggested);
+              }}
+            />
+          </WhenFocused>
+        ));
       return (
         <FormRow below={suggestions}>
           {names.map(field)}

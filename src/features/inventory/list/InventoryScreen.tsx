@@ -12,7 +12,7 @@ import { Button } from '../../../shared/ui/Button';
 import { EmptyState, Loading } from '../../../shared/ui/EmptyState';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { TabTitle } from '../../../shared/ui/headers';
-import { useInView } from '../../../shared/ui/inView';
+import { useInViewAnd } from '../../../shared/ui/inView';
 import { Row } from '../../../shared/ui/Row';
 import { Screen } from '../../../shared/ui/Screen';
 import { SearchBox } from '../../../shared/ui/SearchBox';
@@ -39,7 +39,6 @@ interface Props {
 export function InventoryScreen({ waysIn, logHumidity }: Props): ReactElement {
   const journal = useJournal();
   const { attempt } = useFeedback();
-  const inView = useInView();
   const view = useInventoryView();
   const { query, filter, savedId } = useStore(view);
   const sort = useSelect(state => state.flags.sort);
@@ -49,11 +48,12 @@ export function InventoryScreen({ waysIn, logHumidity }: Props): ReactElement {
   const addItem = useOpenItemForm();
 
   const hidesSaved = savedId !== null && !shown.some(item => item.id === savedId);
+  const mustWiden = useInViewAnd(hidesSaved || total === 0);
+  const noneDue = useInViewAnd(filter === 'Due' && due.size === 0);
   useLayoutEffect(() => {
-    if (!inView) return;
-    if (hidesSaved || total === 0) view.setState({ query: '', filter: 'All' });
-    else if (filter === 'Due' && due.size === 0) view.setState({ filter: 'All' });
-  }, [view, inView, hidesSaved, total, filter, due]);
+    if (mustWiden) view.setState({ query: '', filter: 'All' });
+    else if (noneDue) view.setState({ filter: 'All' });
+  }, [view, mustWiden, noneDue]);
 
   if (total === 0) {
     return (

@@ -7,7 +7,7 @@ import { sortItems } from '../../../shared/domain/items/order';
 import type { Item } from '../../../shared/domain/records/item';
 import { FILTERS, type Filter } from './inventoryView';
 
-export interface ListHeading {
+interface ListHeading {
   id: string;
   heading: string;
 }

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, type RefObject } from 'react';
 import { useStore } from 'zustand';
-import { useInView } from '../../../shared/ui/inView';
+import { useInViewAnd } from '../../../shared/ui/inView';
 import { useInventoryView } from './inventoryView';
 
 /** Scrolls to the card of the item that was just saved, once the list is in view and has it. */
@@ -11,10 +11,10 @@ export function useShowSaved<T extends { id: string }>(
 ): void {
   const view = useInventoryView();
   const savedId = useStore(view, state => state.savedId);
-  const inView = useInView();
+  const inView = useInViewAnd(savedId !== null);
 
   useEffect(() => {
-    const index = inView && savedId !== null ? rows.findIndex(row => row.id === savedId) : -1;
+    const index = inView ? rows.findIndex(row => row.id === savedId) : -1;
     if (index < 0) return undefined;
     // A frame later, so that a list whose search was just cleared has laid out its rows.
     const frame = requestAnimationFrame(() => {

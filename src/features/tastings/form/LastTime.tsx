@@ -5,8 +5,8 @@ import { useSelect } from '../../../services/journal/context';
 import { formatDay } from '../../../shared/domain/days';
 import type { FormIdentity, TastingInput } from '../../../shared/domain/records/drafts';
 import { inTagOrder } from '../../../shared/domain/records/flavors';
+import { strengthLabel } from '../../../shared/domain/records/labels';
 import { entriesOf } from '../../../shared/domain/records/records';
-import { strengthLabel } from '../../../shared/domain/text/format';
 import { TOUCH, useTheme } from '../../../shared/theme/theme';
 import { Card } from '../../../shared/ui/Card';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
@@ -14,10 +14,10 @@ import { Icon } from '../../../shared/ui/Icon';
 import { Rating } from '../../../shared/ui/Rating';
 import { Row } from '../../../shared/ui/Row';
 import { spoken } from '../../../shared/ui/spoken';
+import { starsLabel } from '../../../shared/ui/Stars';
 import { Text } from '../../../shared/ui/Text';
 import { TextButton } from '../../../shared/ui/TextButton';
 import { Touch } from '../../../shared/ui/Touch';
-import { starsLabel } from '../../../shared/ui/Stars';
 
 interface Props {
   control: FormControl<TastingInput>;

@@ -1,8 +1,8 @@
 import { formatDay } from '../../../shared/domain/days';
 import type { Tasting } from '../../../shared/domain/records/entries';
 import type { Item } from '../../../shared/domain/records/item';
+import { fullName } from '../../../shared/domain/records/labels';
 import { MAX_QUANTITY } from '../../../shared/domain/records/limits';
-import { fullName } from '../../../shared/domain/text/format';
 import { useFeedback, type Choice } from '../../../shared/ui/feedback/feedback';
 
 /** Asks about deleting a tasting. Answers whether to put a cigar back, or undefined to keep it. */

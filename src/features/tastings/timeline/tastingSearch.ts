@@ -13,6 +13,9 @@ const cigarText = oncePer(({ name, brand, line, vitola }: Item): string =>
   [name, brand, line, vitola].map(text => searchText(text ?? '')).join('\n'),
 );
 
+/** In the order of their tastings, which is far quicker to scan than a lookup for each. */
+const textsOf = oncePer((tastings: readonly Tasting[]) => tastings.map(tastingText));
+
 /** Folds every note ahead of the first keystroke, a slice at a time. */
 export async function prepareSearch(
   tastings: readonly Tasting[],
@@ -21,6 +24,7 @@ export async function prepareSearch(
   await yieldToScreen();
   await inSlices([...items.values()], cigarText);
   await inSlices(tastings, tastingText);
+  textsOf(tastings);
 }
 
 /** The tastings that have every word, in their own text or their item's. */
@@ -29,10 +33,14 @@ export function searchTastings(
   items: ById<Item>,
   words: readonly SearchWord[],
 ): readonly Tasting[] {
-  return words.reduce((left, { anywhere }) => {
+  if (words.length === 0) return tastings;
+  const texts = textsOf(tastings);
+  const tests = words.map(({ anywhere }) => {
     const named = new Set(
       [...items.values()].filter(item => anywhere.test(cigarText(item))).map(idOf),
     );
-    return left.filter(tasting => named.has(tasting.itemId) || anywhere.test(tastingText(tasting)));
-  }, tastings);
+    return (at: number) =>
+      anywhere.test(texts[at]) || (named.size > 0 && named.has(tastings[at].itemId));
+  });
+  return tastings.filter((_, at) => tests.every(hasWord => hasWord(at)));
 }

@@ -27,7 +27,7 @@ export function timelineRows(tastings: readonly Tasting[]): {
   const headings: number[] = [];
   let month: string | undefined;
   for (const tasting of tastings) {
-    if (month === undefined || !tasting.tastedOn.startsWith(month)) {
+    if (month === undefined || tasting.tastedOn < month) {
       month = tasting.tastedOn.slice(0, 7);
       headings.push(rows.length);
       rows.push({ id: `month ${month}`, day: tasting.tastedOn });

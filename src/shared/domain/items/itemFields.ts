@@ -1,5 +1,5 @@
-import { fromKeys, pick } from '../../collections';
-import { ITEM_FIELD_NAMES, type ItemField, type ItemFields } from '../records/item';
+import { differs, fromKeys, pick } from '../../collections';
+import { ITEM_FIELD_NAMES, type Item, type ItemField, type ItemFields } from '../records/item';
 
 interface FieldTraits<Value> {
   /** Its name on screens, in messages and in spreadsheets. */
@@ -45,4 +45,9 @@ export function fieldsThatAre(trait: 'copied' | 'searched'): ItemField[] {
 /** What another box of the same cigar starts with. */
 export function sameCigar(item: ItemFields): Partial<ItemFields> {
   return pick(item, fieldsThatAre('copied'));
+}
+
+/** Whether two versions of an item differ by no more than a tap on the stepper changes. */
+export function sameButForCount(a: Item | undefined, b: Item): boolean {
+  return a === b || (!!a && !differs(a, { ...b, quantity: a.quantity, updatedAt: a.updatedAt }));
 }

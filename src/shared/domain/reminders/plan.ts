@@ -88,7 +88,7 @@ export function planReminders(
       late.add(row.notificationId);
       rows.set(row.itemId, row);
     } else if (row.announcedAt !== null && !isFromWrongClock(row.announcedAt, now)) {
-      rows.set(row.itemId, { ...row, ...NOTHING_PENDING });
+      rows.set(row.itemId, row.notificationId === null ? row : { ...row, ...NOTHING_PENDING });
     }
   }
 

@@ -1,5 +1,3 @@
-import type { Item, ItemFields } from '../records/item';
-import type { Strength } from '../records/limits';
 import { storableText } from './clean';
 
 export function formatCount(count: number): string {
@@ -25,14 +23,6 @@ export function dotted(...parts: (string | number | null)[]): string {
   return parts.filter(part => part !== null && part !== '').join(' · ');
 }
 
-export function brandAndLine(item: ItemFields): string {
-  return dotted(item.brand, item.line);
-}
-
-export function strengthLabel(strength: Strength): string {
-  return strength === 'MildMedium' ? 'Mild-Medium' : strength;
-}
-
 export function formatAverage(average: number): string {
   // toFixed alone would show 4.35 as 4.3.
   return (Math.round(average * 10) / 10).toFixed(1);
@@ -46,10 +36,4 @@ export function startOf(text: string, most: number): string {
 /** "3 of 412 tastings", or "412 tastings" when the part is the whole. */
 export function partOf(part: number, whole: number, noun: string): string {
   return `${part < whole ? `${formatCount(part)} of ` : ''}${countOf(whole, noun)}`;
-}
-
-/** "Robusto (Tres Lomas · Añejado)", which tells two boxes of one name apart. */
-export function fullName(item: Item): string {
-  const maker = brandAndLine(item);
-  return maker ? `${item.name} (${maker})` : item.name;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { PALETTES } from '../../theme/colors';
 import { EDGE, makeStyles, RADIUS, TOUCH, useTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
-import { useInView } from '../inView';
+import { useInViewAnd } from '../inView';
 import { Row } from '../Row';
 import { useScreenReader } from '../screenReader';
 import { Text } from '../Text';
@@ -44,20 +44,19 @@ function Toast({ message, failed, action }: ToastContent): ReactElement {
 /** A form shows only its own failures: whatever was showing goes as it opens. */
 export function ScreenToast({ inForm }: { inForm?: boolean }): ReactElement | null {
   const styles = useStyles();
-  const inView = useInView();
   const { dismissToast } = useFeedback();
   const shown = useFeedbackState(({ toast, openSheets }) =>
-    inView && (toast?.failed ? openSheets.length === 0 : !inForm) ? toast : null,
+    (toast?.failed ? openSheets.length === 0 : !inForm) ? toast : null,
   );
+  const inView = useInViewAnd(shown !== null);
   useEffect(() => {
     if (inForm) dismissToast();
   }, [inForm, dismissToast]);
+  if (!shown || !inView) return null;
   return (
-    shown && (
-      <View style={styles.margin}>
-        <Toast {...shown} />
-      </View>
-    )
+    <View style={styles.margin}>
+      <Toast {...shown} />
+    </View>
   );
 }
 

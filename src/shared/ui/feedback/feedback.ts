@@ -7,7 +7,7 @@ import { announce } from '../announce';
 import type { ButtonKind } from '../Button';
 import type { IconName } from '../Icon';
 
-export interface ToastAction {
+interface ToastAction {
   label: string;
   run(): unknown;
 }

@@ -2,6 +2,7 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FIRST_DAY } from '../../domain/days';
 import { makeStyles, RADIUS } from '../../theme/theme';
+import { AfterFirstDraw } from '../firstDraw';
 import type { DateInputProps } from './DateInput';
 
 const UNSEEN: CSSProperties = {
@@ -23,18 +24,20 @@ export function DateInput(props: DateInputProps): ReactElement {
       <View aria-hidden style={props.style}>
         {props.children}
       </View>
-      <input
-        type="date"
-        aria-label={props.label}
-        value={props.value}
-        min={FIRST_DAY}
-        max={props.today()}
-        onChange={event => props.onChange(event.target.value)}
-        onClick={event => event.currentTarget.showPicker()}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={UNSEEN}
-      />
+      <AfterFirstDraw>
+        <input
+          type="date"
+          aria-label={props.label}
+          value={props.value}
+          min={FIRST_DAY}
+          max={props.today()}
+          onChange={event => props.onChange(event.target.value)}
+          onClick={event => event.currentTarget.showPicker()}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={UNSEEN}
+        />
+      </AfterFirstDraw>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { strengthLabel } from '../../domain/records/labels';
 import { STRENGTHS, type Strength } from '../../domain/records/limits';
-import { strengthLabel } from '../../domain/text/format';
 import { Segmented } from '../Segmented';
 import { FormSection } from './FormSection';
 import type { FormControl } from './useCheckedForm';

@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
-  useForm,
+  createFormControl,
   type Control,
   type DefaultValues,
   type FieldValues,
@@ -11,7 +11,10 @@ import * as v from 'valibot';
 
 /** Fields read and write what is typed, and need not know what it becomes. */
 export type FormControl<Input extends FieldValues> = Control<Input, unknown, unknown>;
-export type Form<Input extends FieldValues> = UseFormReturn<Input, unknown, unknown>;
+export type Form<Input extends FieldValues> = Omit<
+  UseFormReturn<Input, unknown, unknown>,
+  'formState'
+>;
 
 interface Options<Input, Fields, Next> {
   start: Input;
@@ -27,10 +30,15 @@ export function useCheckedForm<Input extends FieldValues, Fields, Next = never>(
   schema,
   onSave,
 }: Options<Input, Fields, Next>): { form: Form<Input>; save: (next?: Next) => Promise<void> } {
-  const form = useForm<Input, unknown, unknown>({
-    defaultValues: start as DefaultValues<Input>,
-    resolver: (...args) => valibotResolver(schema() as v.GenericSchema<Input, Fields>)(...args),
-  });
+  // useForm would draw the whole form a second time as it opens.
+  const [form] = useState(() =>
+    createFormControl<Input, unknown, unknown>({
+      defaultValues: start as DefaultValues<Input>,
+      resolver: (...args) => valibotResolver(schema() as v.GenericSchema<Input, Fields>)(...args),
+    }),
+  );
+  // Until it has a subscriber, the form answers with its starting values.
+  useEffect(() => form.subscribe({ callback: () => undefined }), [form]);
   const taken = useRef(false);
 
   const save = (next?: Next): Promise<void> =>

@@ -7,7 +7,7 @@ const SHIELD_TIME = 400;
 /** A change on the screen within this time of a tap is taken to be that tap's doing. */
 const CAUSE_TIME = 1000;
 
-export interface Spot {
+interface Spot {
   x: number;
   y: number;
 }

@@ -95,9 +95,9 @@ test.each([
 });
 
 test('any text is found by itself, and no search throws', () => {
-  const text = fc.string({ unit: 'binary', maxLength: 12 });
+  const anyScript = fc.string({ unit: 'binary', maxLength: 12 });
   const finds = name => searchItems([anItem({ name })], name).whole.length === 1;
-  fc.assert(fc.property(fc.oneof(text, fc.string()), finds), { seed: 15, numRuns: 1000 });
+  fc.assert(fc.property(fc.oneof(anyScript, fc.string()), finds), { seed: 15, numRuns: 1000 });
 });
 
 test('a value that items share is folded once, and a second search folds only what was typed', () => {
