@@ -48,7 +48,7 @@ async function core({ page, tap, type, see, stop, scroll, restore }: Guide): Pro
   await tap('Settings', '30 days', 'Aging reminders');
   await see(/Next check/);
   await page.reload();
-  await see('Check due');
+  await see(/^Due /);
   await stop('inventory');
   await scroll();
   await stop('inventory-end');
@@ -66,14 +66,14 @@ async function core({ page, tap, type, see, stop, scroll, restore }: Guide): Pro
   await stop('round');
   await tap('Save');
   await stop('undo');
-  await tap('Undo', /Check due$/);
+  await tap('Undo', /^Due /, /Check due$/);
   await stop('detail-due');
   await tap('Log humidity');
   await stop('humidity');
   await type({ 'Humidity %': '69.55' });
   await tap('Save');
   await stop('humidity-error');
-  await tap('Cancel', 'Back', 'Add item');
+  await tap('Cancel', 'Back', /^All /, 'Add item');
   const [{ brand, line }] = SAMPLE.items.filter(item => item.line && item.factory && item.country);
   await type({ Name: 'Toro Grande', Brand: `${brand}`, Line: `${line}`, Wrapper: 'ma' });
   await stop('item-form');

@@ -24,7 +24,7 @@ async function settled({ page, user }) {
   while (
     !isDeepStrictEqual(before, now) ||
     now.labels.length === 0 ||
-    /Keep Slowleaf open/.test(now.texts)
+    /Loading|Keep Slowleaf open/.test([now.labels, now.texts])
   ) {
     await page.waitForTimeout(200);
     await databaseIdle(page);

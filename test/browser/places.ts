@@ -50,7 +50,7 @@ const ITEM_DRAFT = ['Add item', type({ Name: 'Half' }), draftKept('item_draft'),
  * screen that is listed already, and names the controls that are new or act differently.
  */
 export const PLACES = {
-  'empty Inventory': { way: ['Settings', pickBackup, 'Replace', restart] },
+  'empty Inventory': { way: ['Settings', pickBackup, 'Replace', 'Inventory'] },
   Inventory: { way: [] },
   'a search with no match': { way: [type({ Search: 'zzz' })], only: /^(Clear|Show)/ },
   'the Due list': { way: [...REMINDERS_ON, /^Due/], only: /^(Due|Mark)/ },

@@ -3,7 +3,7 @@ import { RATINGS_NEEDED, type Insights, type Match } from './insights';
 
 const TOP_FEW = 3;
 
-/** A card can hold thousands of items, so each card is cut into the rows of one list. */
+/** One row of the Insights list. A category's card is many rows, as it can hold thousands of items. */
 export type InsightRow = { id: string } & (
   | { kind: 'top'; title: string; note: string; subtitle?: string }
   | { kind: 'match'; match: Match }

@@ -16,7 +16,7 @@ export function useOpenedReminders(onShared: () => void): void {
         await attempt(journal.openReminder(opened));
         const { itemId } = opened;
         if (itemId !== null && journal.store.getState().items.has(itemId)) {
-          // Goes on top of an open form, which stays as it is.
+          // The item's detail opens over any open form, which keeps what was typed.
           navigation.navigate('ItemDetail', { itemId });
         } else {
           if (itemId === null) onShared();

@@ -30,7 +30,7 @@ const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
 
 const OPTIONS = { headerShown: false, presentation: COVERING.presentation };
 
-/** What goes on behind every screen while the journal is open. */
+/** Runs the reminder clock, answers opened reminders, and offers the newest draft. */
 function StartupEffects(): null {
   useReminderClock();
   const view = useInventoryView();

@@ -23,7 +23,7 @@ import { inScene } from './Scene';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
 
-/** Four labels share the narrowest screen up to this size. */
+/** The largest text scale at which the four labels fit the narrowest screen. */
 const LARGEST_LABEL = 1.25;
 
 function TabLabel({ name, focused }: { name: string; focused: boolean }): ReactElement {

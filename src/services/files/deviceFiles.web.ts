@@ -1,6 +1,6 @@
 import type { Files } from './files';
 
-/** Browsers read a download's address some time after the click. */
+/** The address is revoked late, because a browser reads it some time after the click. */
 const DOWNLOAD_GRACE = 60_000;
 
 function chooseFile(): Promise<File | undefined> {

@@ -80,7 +80,7 @@ export function useDueItems(): ReadonlySet<Item> {
   const items = useSelectInView(state => state.items);
   const settings = useSelectInView(state => state.settings);
   const reminders = useSelectInView(state => state.reminders);
-  // With reminders off nothing is due, so the minutes can pass unnoticed.
+  // With reminders off nothing is due, so the clock need not cause a redraw.
   const now = useSelectInView(state => (state.settings.agingReminders ? state.now : 0));
   return useMemo(
     () => new Set([...items.values()].filter(item => isDue(item, { settings, reminders }, now))),

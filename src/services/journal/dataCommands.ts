@@ -26,7 +26,7 @@ export interface Additions {
   tastings: (TastingFields & { itemId: string })[];
 }
 
-/** What is done to the journal as a whole. */
+/** Backup, restore, import, recovery and deletion of the whole journal. */
 export interface DataCommands {
   /** Answers null if the collector backs out of the system's dialog. */
   saveBackup(onProgress?: OnProgress): Promise<SavedFile | null>;

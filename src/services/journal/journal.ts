@@ -33,7 +33,7 @@ export interface Journal
   /** The state, once history is in it. */
   wholeState(): Promise<JournalState>;
   today(): Day;
-  /** Brings the time that screens draw by up to date, and syncs if a reminder's time has passed. */
+  /** Brings `now` up to date, and syncs if a reminder's time has passed. */
   tick(): void;
   syncReminders(): Promise<void>;
   remember: Writer['remember'];

@@ -9,7 +9,7 @@ import type { LaunchSettings } from './launchSettings';
 import type { JournalStore } from './state';
 import type { Rule, Writer } from './writer';
 
-/** Time passes between planning and scheduling, and a time in the past is refused. */
+/** The least time ahead that a notification is scheduled, since one in the past is refused. */
 const LEAD_TIME = 5000;
 
 /** For a phone that does not answer. A reminder then counts as unannounced, so none is missed. */
@@ -42,7 +42,7 @@ function changedRows(
   });
 }
 
-/** An item may have been deleted while the phone was being told. */
+/** Stores the plan's rows, but for items that were deleted while it was being scheduled. */
 function storeRows(planned: ById<ScheduledReminder>): Rule {
   return ({ items, reminders: stored }) => {
     const reminders = changedRows(stored, planned).filter(row => items.has(row.itemId));

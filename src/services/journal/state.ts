@@ -46,7 +46,7 @@ export interface JournalState extends StoredState {
   /** Entries and reminder rows follow the items. Until they have, their maps are empty. */
   historyLoaded: boolean;
   flags: Flags;
-  /** The time that screens draw by. Rules read the clock itself. */
+  /** The time that screens show, brought up to date each minute. Writes read the clock itself. */
   now: Instant;
   /** Reminders had to go off, and the collector has not been told yet. */
   remindersRefused: boolean;

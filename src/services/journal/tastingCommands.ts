@@ -10,12 +10,12 @@ import { isRepeat, offerAfter, onItem, type Writer } from './writer';
 
 /** Saving removes the form's draft in the same transaction. */
 export interface TastingCommands {
-  /** Answers with the stages to offer. */
+  /** Resolves to the stages that the item should now be offered. */
   addTasting(form: EntryKey, fields: TastingFields, takeOne: boolean): Promise<Stage[]>;
   /** For a cigar that is not in the humidor, which becomes an item of this name. */
   addTastingWithItem(formId: string, name: string, fields: TastingFields): Promise<void>;
   editTasting(form: FormIdentity, fields: Partial<TastingFields>): Promise<void>;
-  /** Answers with the stages to offer. */
+  /** Resolves to the stages that the item should now be offered. */
   deleteTasting(itemId: string, id: string, putBack?: boolean): Promise<Stage[]>;
 }
 

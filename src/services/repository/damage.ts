@@ -3,7 +3,7 @@ import { StorageError } from './repository';
 import { tableUnlikeFormat } from './schema';
 import type { Connection } from './sql';
 
-// The phone's library gives no result code, only SQLite's message in a plain object.
+// The phone's SQLite library gives no result code, only SQLite's message in a plain object.
 const CORRUPT = /malformed|not a database|corrupt|unsupported file format/i;
 /** Either the file's tables or the app's SQL is wrong. */
 const NO_SUCH_NAME = /no such (table|column)|has no column|already exists|duplicate column/i;

@@ -21,7 +21,7 @@ async function isBlank(driver: Driver, number: number): Promise<boolean> {
     return (await tablesIn(db)).size === 0 && (await formatOf(db)) === 0;
   } catch (error) {
     if (isDamage(asStorageError(error))) return false;
-    // A guess could make a blank file the journal, and show it as an empty humidor.
+    // Any other failure says nothing of the file, and guessing could show an empty humidor.
     throw error;
   } finally {
     await db?.close();

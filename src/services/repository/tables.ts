@@ -24,7 +24,7 @@ export interface JoinTable {
   value: string;
 }
 
-/** How a record lies in SQLite. Columns have the names of its fields. */
+/** How a record is stored in SQLite. Columns have the names of its fields. */
 export interface Table<T> {
   name: string;
   columns: readonly (keyof T & string)[];

@@ -1,4 +1,4 @@
-/** A badge's ground, and the text on it. */
+/** A badge's background and text colors. */
 interface Tone {
   fill: string;
   ink: string;

@@ -38,7 +38,7 @@ export function EmptyState({ icon, title, message, children, below }: Props): Re
   );
 }
 
-/** Stands where tastings will be, while they are still being read. */
+/** A spinner in the place of something that is still being read. */
 export function Loading(): ReactElement {
   const { colors } = useTheme();
   return (

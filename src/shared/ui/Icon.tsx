@@ -4,7 +4,7 @@ import Glyph, { GLYPHS } from './iconSet';
 export type IconName = keyof typeof GLYPHS;
 
 interface Props {
-  /** Several stand side by side, at the cost of one. */
+  /** A list of names is drawn side by side, in one view. */
   name: IconName | IconName[];
   size: number;
   color?: string;

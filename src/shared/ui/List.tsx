@@ -3,11 +3,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useLayoutEffect, useRef, type ReactElement, type Ref, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { EDGE } from '../theme/theme';
-import { useDrawnOnce } from './firstDraw';
 
 // By default the list holds its rows in place, and a row that is added at the top would arrive out of sight.
 const LET_ROWS_MOVE = { disabled: true };
-// The phones' default. The browser's is double, and a search or sort draws all of it again.
+// Points drawn past the screen's edge. The browser's default is double, which slows a search.
 const DRAWN_AHEAD = 250;
 // By default the first screenful is drawn two rows at a time, with a layout after each pair.
 const FIRST_ROWS = { initialDrawBatchSize: 8 };
@@ -22,7 +21,7 @@ interface Props<T> extends FlashListProps<T> {
 export function List<T>({ underAddButton, ...props }: Props<T>): ReactElement {
   return (
     <FlashList
-      drawDistance={useDrawnOnce() ? DRAWN_AHEAD : 0}
+      drawDistance={DRAWN_AHEAD}
       overrideProps={FIRST_ROWS}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       keyboardShouldPersistTaps="handled"

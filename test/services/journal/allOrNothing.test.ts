@@ -121,7 +121,7 @@ test('half a write whose rollback failed too is not committed by a later write',
   const { phone, journal, records } = await launchOnPhone(CELLAR_WITH_ROUNDS);
   phone.failStatement(5);
   phone.failStatement(6);
-  await expect(journal.deleteItem('reserva')).rejects.toThrow();
+  await expect(journal.deleteItem('reserva')).rejects.toThrow('disk I/O error');
   expect(phone.statements.at(-1).sql).toBe('ROLLBACK');
 
   await Promise.allSettled([journal.logHumidity('corona', 61), journal.logHumidity('corona', 62)]);

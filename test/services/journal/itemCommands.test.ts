@@ -134,7 +134,9 @@ test('a double tap on Save gives one item, one reading and no error', async () =
 });
 
 test('a different item under an id that is taken is refused', async () => {
-  await expect(journal.addItem('reserva', itemFields())).rejects.toThrow();
+  await expect(journal.addItem('reserva', itemFields())).rejects.toThrow(
+    'UNIQUE constraint failed: item.id',
+  );
   expect(item()).toEqual(reserva);
 });
 

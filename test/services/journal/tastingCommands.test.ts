@@ -56,11 +56,11 @@ describe('a new tasting', () => {
   });
 
   test.each([
-    ['under the id of a different one', aForm('t1')],
-    ['of an item that is gone', aForm('t4', 'gone')],
-  ])('%s is refused', async (_, form) => {
+    ['under the id of a different one', aForm('t1'), 'UNIQUE constraint failed: tasting.id'],
+    ['of an item that is gone', aForm('t4', 'gone'), 'The item no longer exists'],
+  ])('%s is refused', async (_, form, cause) => {
     const before = state();
-    await expect(journal.addTasting(form, tastingFields(), true)).rejects.toThrow();
+    await expect(journal.addTasting(form, tastingFields(), true)).rejects.toThrow(cause);
     expect(state()).toBe(before);
   });
 });
@@ -84,7 +84,9 @@ test('editing or deleting a tasting never changes the count', async () => {
 
 test('an edit of a tasting that is gone does not pass for saved', async () => {
   await journal.deleteTasting('reserva', 't1');
-  await expect(journal.editTasting(EDIT, { rating: 1 })).rejects.toThrow();
+  await expect(journal.editTasting(EDIT, { rating: 1 })).rejects.toThrow(
+    'The tasting no longer exists',
+  );
 });
 
 describe('drafts', () => {

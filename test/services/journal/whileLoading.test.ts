@@ -68,7 +68,10 @@ test('no write reaches a file whose damage the launch has not found yet', async 
   phone.putFile(damaged);
   const { journal, state, finish } = await launchToFirstCard(phone);
   await expect(journal.stepQuantity('reserva', 1)).rejects.toMatchObject({ fault: 'damaged' });
-  await Promise.all([expect(journal.logHumidity('reserva', 66)).rejects.toThrow(), finish()]);
+  await Promise.all([
+    expect(journal.logHumidity('reserva', 66)).rejects.toThrow('malformed'),
+    finish(),
+  ]);
   await journal.syncReminders();
   expect(state().status).toBe('damaged');
   expect(phone.readFile().equals(damaged)).toBe(true);

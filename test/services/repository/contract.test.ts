@@ -233,8 +233,10 @@ test("the stand-in's switches fail writes and opening", async () => {
     failWrites: true,
     fault: 'damaged',
   });
-  await expect(repository.commit(CELLAR)).rejects.toThrow();
-  await expect(repository.recover(replaceRecords(JOURNAL))).rejects.toThrow();
+  await expect(repository.commit(CELLAR)).rejects.toThrow('Writes are set to fail');
+  await expect(repository.recover(replaceRecords(JOURNAL))).rejects.toThrow(
+    'Writes are set to fail',
+  );
   await expect(repository.open()).rejects.toMatchObject({ fault: 'damaged' });
   expect((await storedIn(repository)).items).toEqual([]);
 

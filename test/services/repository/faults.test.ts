@@ -31,8 +31,8 @@ async function launchWatched() {
 }
 
 async function expectWritesRefused({ journal }) {
-  await expect(journal.addItem('toro', itemFields())).rejects.toThrow();
-  await expect(journal.deleteAllData()).rejects.toThrow();
+  await expect(journal.addItem('toro', itemFields())).rejects.toThrow('The journal is not open');
+  await expect(journal.deleteAllData()).rejects.toThrow('The journal is not open');
 }
 
 function expectOnlyFile(bytes) {
@@ -113,15 +113,19 @@ test('a file that will not open is left as it is, even by a restore', async () =
 
   phone.canOpen = () => true;
   await expectWritesRefused(app);
-  await expect(app.journal.restore(backupOf(OTHER_JOURNAL))).rejects.toThrow();
-  await expect(app.journal.saveBackup()).rejects.toThrow();
+  await expect(app.journal.restore(backupOf(OTHER_JOURNAL))).rejects.toThrow(
+    'The journal is not open',
+  );
+  await expect(app.journal.saveBackup()).rejects.toThrow('The journal is not open');
   expectOnlyFile(whole);
   await expectWholeOnRetry(app);
 });
 
 test('a file from a later version is not replaced by a restore', async () => {
   const newer = after('PRAGMA user_version = 99')();
-  await expect((await launchWatched()).journal.restore(backupOf(OTHER_JOURNAL))).rejects.toThrow();
+  await expect((await launchWatched()).journal.restore(backupOf(OTHER_JOURNAL))).rejects.toThrow(
+    'The journal is not open',
+  );
   expectOnlyFile(newer);
 });
 

@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { announce } from '../../../shared/ui/announce';
 import { Button } from '../../../shared/ui/Button';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
-import { AfterFirstDraw } from '../../../shared/ui/firstDraw';
+import { AfterFirstDraw } from '../../../shared/ui/AfterFirstDraw';
 import { RemarkLine } from '../../../shared/ui/form/FieldFrame';
 import { FormScreen } from '../../../shared/ui/form/FormScreen';
 import { LeaveGuard } from '../../../shared/ui/form/LeaveGuard';
@@ -60,7 +60,7 @@ function ItemForm({ route: { params }, navigation }: ScreenProps<'ItemForm'>): R
         return true;
       }
       navigation.popTo('ItemDetail', { itemId: id });
-      // The copy's screen looks just like the one that it was opened from.
+      // Without a toast, the copy's detail could be taken for that of the item it was copied from.
       if (like) toast('Added as another item');
       offer(id, stages);
       return true;

@@ -50,7 +50,7 @@ function WhenFocused({ name, lastFocused, children }: FocusProps): ReactElement 
 
 interface Props {
   form: Form<ItemInput>;
-  /** The items to learn from. */
+  /** The stored items, from which suggestions and a known origin come. */
   earlier: readonly Item[];
   supply: OriginSupply;
   /** What the app put in a new item's fields. */

@@ -7,14 +7,14 @@ import type { Item } from '../../../shared/domain/records/item';
 import type { StackParams } from '../../../shared/navigation';
 import { createOriginSupply, type OriginSupply } from './originSupply';
 
-/** How things stood when the form opened. */
+/** The form's starting values and its records, read once as it opens. */
 interface InitialValues {
   edited: Item | undefined;
   /** The item that "Add another like this" copied. */
   like: Item | undefined;
-  /** The items to learn from. */
+  /** The stored items, from which suggestions and a known origin come. */
   earlier: Item[];
-  /** The values at which there is nothing to lose. */
+  /** While the form has these values, it closes without asking. */
   unchanged: ItemInput;
   start: ItemInput;
   supply: OriginSupply;

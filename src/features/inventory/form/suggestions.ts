@@ -70,7 +70,7 @@ export function itemsWith(known: readonly KnownValue[], typed: string): Item[] {
   return known.find(({ key }) => key === wanted)?.items ?? [];
 }
 
-/** Values with a word that begins as typed lead, or one letter would bring the same few each time. */
+/** Matches at the start of a word come first: one letter is inside nearly every value. */
 export function suggest(known: readonly KnownValue[], typed: string): string[] {
   const words = searchWords(typed);
   const leads = ({ text }: KnownValue): number => Number(hasAll(text, words, 'atWordStart'));

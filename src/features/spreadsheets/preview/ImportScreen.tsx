@@ -123,6 +123,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
             />
           )}
           ListHeaderComponent={top}
+          ListFooterComponentStyle={lines.length > 0 && styles.afterLines}
           ListFooterComponent={
             <Columns
               table={request.table}
@@ -139,4 +140,4 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
   );
 }
 
-const styles = StyleSheet.create({ kind: { marginBottom: 12 } });
+const styles = StyleSheet.create({ kind: { marginBottom: 12 }, afterLines: { marginTop: 12 } });

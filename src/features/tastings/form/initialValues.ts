@@ -5,10 +5,10 @@ import type { TastingInput } from '../../../shared/domain/records/drafts';
 import type { Tasting } from '../../../shared/domain/records/entries';
 import type { StackParams } from '../../../shared/navigation';
 
-/** How things stood when the form opened. */
+/** The form's starting values and its records, read once as it opens. */
 interface InitialValues {
   edited: Tasting | undefined;
-  /** The values at which there is nothing to lose. The stock switch alone is no entry. */
+  /** While the form has these values it closes unasked. The Take one switch does not count. */
   unchanged: Omit<TastingInput, 'takeOne'>;
   start: TastingInput;
 }

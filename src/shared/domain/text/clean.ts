@@ -1,4 +1,4 @@
-// Not the u flag: Babel compiles it to a pattern that also takes the letter before a lone half.
+// No u flag: Babel compiles it to a pattern that also removes the letter before a lone surrogate.
 const PAIR_OR_UNSTORABLE = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 /** Control codes, soft hyphens, zero-width spaces and direction marks, which come with pasting. */

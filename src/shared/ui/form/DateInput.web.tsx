@@ -2,7 +2,7 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FIRST_DAY } from '../../domain/days';
 import { makeStyles, RADIUS } from '../../theme/theme';
-import { AfterFirstDraw } from '../firstDraw';
+import { AfterFirstDraw } from '../AfterFirstDraw';
 import type { DateInputProps } from './DateInput';
 
 const UNSEEN: CSSProperties = {

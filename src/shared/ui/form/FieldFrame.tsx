@@ -102,7 +102,7 @@ const useStyles = makeStyles(({ colors, crowded, textScale }) => ({
   },
   focused: { borderWidth: 2, borderColor: colors.primary },
   wrong: { borderWidth: 2, borderColor: colors.error },
-  // On its own ground, so that scrolled text passes behind it.
+  // It has a background, so that scrolled text passes behind it.
   label: {
     position: 'absolute',
     top: 2,

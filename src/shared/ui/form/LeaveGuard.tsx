@@ -9,7 +9,7 @@ import type { FormControl } from './useCheckedForm';
 
 interface Props<Input extends FieldValues> {
   control: FormControl<Input>;
-  /** The values at which there is nothing to lose. */
+  /** While the form has these values, it closes without asking. */
   unchanged: Partial<NoInfer<Input>>;
   /** Set once the form is saved, after which it may close unasked. */
   saved: RefObject<boolean>;

@@ -6,7 +6,7 @@ import { Chip } from '../Chip';
 import { Text } from '../Text';
 
 const GAP = 6;
-/** From this width on, the tags line up in four columns. */
+/** From this screen width on, the tags line up in four columns. */
 const GRID_WIDTH = 360;
 
 interface Props {

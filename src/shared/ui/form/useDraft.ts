@@ -9,7 +9,7 @@ import type { Remark } from './FieldFrame';
 import type { Form } from './useCheckedForm';
 
 interface DraftStorage<Input> {
-  /** The values at which there is nothing to keep. */
+  /** While the form has these values, no draft is kept. */
   unchanged: Partial<Input>;
   keep(input: Input): Promise<void>;
   discard(): Promise<void>;
