@@ -38,9 +38,10 @@ describe('patches', () => {
   });
 
   test.each(PATCHED)('the patch for %s is applied', library => {
-    const hunks = hunksOf(readText(patchFor(library)));
+    const read = path => readText(path).replaceAll('\r', '');
+    const hunks = hunksOf(read(patchFor(library)));
     expect(hunks).not.toHaveLength(0);
-    expect(hunks.filter(({ path, result }) => !readText(path).includes(result))).toEqual([]);
+    expect(hunks.filter(({ path, result }) => !read(path).includes(result))).toEqual([]);
   });
 });
 

@@ -1,4 +1,5 @@
-import { createIconSet } from 'react-native-vector-icons';
+// The package's main file is an old build, which React warns about.
+import { createIconSet } from 'react-native-vector-icons/index';
 
 /** The icons in use, by their place in the font. The library's own table of 6,600 weighs 160 KB. */
 export const GLYPHS = {

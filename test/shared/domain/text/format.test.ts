@@ -1,3 +1,4 @@
+import { brandAndLine, strengthLabel } from '../../../../src/shared/domain/records/labels';
 import { STRENGTHS } from '../../../../src/shared/domain/records/limits';
 import * as words from '../../../../src/shared/domain/text/format';
 import { anItem } from '../../../support/records';
@@ -18,12 +19,12 @@ test.each([
 
 test('a missing part leaves no stray separator', () => {
   expect(words.dotted(null, 'Nicaragua', '', 2019, null)).toBe('Nicaragua · 2019');
-  expect(words.brandAndLine(anItem({ line: 'Serie V' }))).toBe('Serie V');
-  expect(words.brandAndLine(anItem())).toBe('');
+  expect(brandAndLine(anItem({ line: 'Serie V' }))).toBe('Serie V');
+  expect(brandAndLine(anItem())).toBe('');
 });
 
 test('strengths have their labels', () => {
-  expect(STRENGTHS.map(words.strengthLabel)).toEqual(['Mild', 'Mild-Medium', 'Medium']);
+  expect(STRENGTHS.map(strengthLabel)).toEqual(['Mild', 'Mild-Medium', 'Medium']);
 });
 
 test('an average has one decimal place, and every half rounds up', () => {
