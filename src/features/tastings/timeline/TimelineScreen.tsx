@@ -24,13 +24,19 @@ import { prepareSearch, searchTastings } from './tastingSearch';
 import { TimelineRow } from './TimelineRow';
 import { newestFirst, timelineRows, type TimelineEntry } from './timelineRows';
 
+/** Lets the list appear before its notes are prepared. */
+const TIME_TO_DRAW = 100;
+
 const typeOf = (row: TimelineEntry): string => ('day' in row ? 'month' : 'tasting');
 
 /** Answers whether the notes are ready to be searched. Later changes are folded as they come. */
 function useSearchReady(tastings: readonly Tasting[], items: ById<Item>): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    prepareSearch(tastings, items).then(() => setReady(true), reported('preparing the search'));
+    const timer = setTimeout(() => {
+      prepareSearch(tastings, items).then(() => setReady(true), reported('preparing the search'));
+    }, TIME_TO_DRAW);
+    return () => clearTimeout(timer);
   }, [tastings, items]);
   return ready;
 }

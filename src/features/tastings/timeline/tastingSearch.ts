@@ -3,7 +3,7 @@ import { yearOf } from '../../../shared/domain/days';
 import type { Tasting } from '../../../shared/domain/records/entries';
 import type { Item } from '../../../shared/domain/records/item';
 import { searchText, type SearchWord } from '../../../shared/domain/text/search';
-import { inSlices, yieldToScreen } from '../../../shared/tasks';
+import { inSlices } from '../../../shared/tasks';
 
 const tastingText = oncePer(({ notes, flavorTags, tastedOn }: Tasting): string =>
   [searchText(notes ?? ''), flavorTags.join('\n').toLowerCase(), yearOf(tastedOn)].join('\n'),
@@ -21,7 +21,6 @@ export async function prepareSearch(
   tastings: readonly Tasting[],
   items: ById<Item>,
 ): Promise<void> {
-  await yieldToScreen();
   await inSlices([...items.values()], cigarText);
   await inSlices(tastings, tastingText);
   textsOf(tastings);

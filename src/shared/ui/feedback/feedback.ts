@@ -135,7 +135,8 @@ export function createFeedback(haptic: () => void): Feedback {
       try {
         await yieldToScreen();
         return await job(fraction => {
-          const percent = Math.floor(fraction * 100);
+          // In steps of 5, since each redraw holds up the job.
+          const percent = Math.floor(fraction * 20) * 5;
           if (percent !== store.getState().progress?.percent) {
             store.setState({ progress: { title, percent } });
           }
