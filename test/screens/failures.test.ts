@@ -5,7 +5,7 @@ import * as rules from '../../src/shared/domain/items/itemChanges';
 import { CARDS } from '../scenarios/user';
 import { anItem, aTasting } from '../support/records';
 import { phone, standIns } from './devices';
-import { expectFailures, userOn } from './host';
+import { expectFailures, settle, userOn } from './host';
 
 beforeEach(expectFailures);
 
@@ -92,7 +92,9 @@ test('a backup that fails its check names the record and offers Rescue', async (
   const user = await startAfter('UPDATE tasting SET rating = 9');
   await user.tap('Settings', 'Save a backup');
   await user.see("Couldn't save the backup", /^Tasting 1 \(Reserva 52, Jan 15, 2025\): Rating/);
-  await user.tap('Rescue', 'OK', 'Settings');
+  await user.tap('Rescue');
+  await settle();
+  await user.tap('OK', 'Settings');
   expect(await user.saveBackup()).toContain('"rating":null');
   await user.see('Backup saved');
 });
