@@ -40,6 +40,10 @@ const pickList = ({ user }) =>
   user.pickFile('Import a spreadsheet', 'list.csv', 'Name,Purchased\nCorona,03/04/2024\nToro,');
 const damage = ({ page }) => sql(page, "UPDATE item SET stage = 'Unheard of'");
 
+const damageTasting = ({ page }) => sql(page, 'UPDATE tasting SET rating = 9');
+const newerFormat = ({ page }) => sql(page, 'PRAGMA user_version = 99');
+const pickBadBackup = ({ user }) => user.pickBackup('{');
+
 const BOX = /^Reserva/;
 const REMINDERS_ON = ['Settings', 'Aging reminders', 'Inventory'];
 const TASTING_DRAFT = [BOX, 'Add tasting', 'Hay', draftKept('tasting_draft'), restart];
@@ -93,6 +97,14 @@ export const PLACES = {
   'Delete all data, again': { way: ['Settings', 'Delete all data', 'Delete'] },
   'the import preview': { way: ['Settings', pickList, 'Apr 3'] },
   "a column's field": { way: ['Settings', pickList, /^Purchased goes/] },
+  'a refused file': { way: ['Settings', pickBadBackup] },
+  "the hint about the browser's settings": {
+    way: [deny, 'Settings', 'Aging reminders', 'Open settings'],
+  },
+  'the offer of Rescue': {
+    way: ['Timeline', /2026/, 'Cancel', 'Settings', damageTasting, 'Save a backup'],
+  },
+  'a journal from a newer release': { way: [newerFormat, restart] },
   'a damaged journal': { way: [damage, restart] },
   'Start over': { way: [damage, restart, 'Start over'] },
   "Rescue's report": { way: [damage, restart, 'Rescue'] },
