@@ -54,7 +54,7 @@ export default defineConfig(({ mode }) => ({
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions }, moduleTypes },
   },
-  worker: { format: 'es' },
+  worker: { format: 'es', plugins: () => [compileAhead] },
   build: {
     outDir: here('dist/web'),
     emptyOutDir: true,

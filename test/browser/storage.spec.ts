@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { databaseIdle, sql } from '../../dev/browser/database';
-import { anItem } from '../support/records';
+import { backupOf } from '../../dev/sample/backup';
+import { writeBackup } from '../../src/services/backup/writeBackup';
+import { anItem, aReading } from '../support/records';
 import { test } from './fixtures';
 
 /** Runs in a page without the app. Overwrites the pool's header of one database. */
@@ -49,6 +51,33 @@ test('a rescued journal that loses its header is not mistaken for the damaged on
   await user.tap('Rescue', 'OK', /^Reserva 52/, 'Increase quantity');
   await reopenWithSpoiled({ page, url }, 'slowleaf-2.db', 0);
   await user.see(/^Reserva 52.* 2 on hand/);
+});
+
+test('each kind of value comes back from SQLite as it went in', async ({ user }) => {
+  const items = [
+    anItem({ id: 'a', name: '葉巻'.repeat(40), notes: '🔥'.repeat(2000), quantity: 0 }),
+    anItem({ id: 'b', name: "Añejo'; --", brand: '1962', productionYear: 1900 }),
+  ];
+  const readings = [aReading({ itemId: 'a', pct: 68.3 }), aReading({ itemId: 'b', pct: 0 })];
+  await user.start({ items, readings });
+  await user.restart();
+  await user.tap('Settings');
+  const sent = JSON.parse(writeBackup(backupOf({ items, readings })));
+  expect(JSON.parse(await user.saveBackup())).toMatchObject({
+    items: sent.items,
+    readings: sent.readings,
+  });
+});
+
+test('a text that turned into a blob is damage, and Rescue brings it back', async ({
+  user,
+  page,
+}) => {
+  await user.start({ items: [anItem({ notes: 'Keep two' })] });
+  await sql(page, 'UPDATE item SET notes = CAST(notes AS BLOB)');
+  await page.reload();
+  await user.tap('Rescue', 'OK', /^Reserva 52/);
+  await user.see('Keep two');
 });
 
 test('with storage full, the journal can be read and backed up', async ({

@@ -1,5 +1,10 @@
-import loadSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import loadSqlite, {
+  type Database,
+  type SAHPoolUtil,
+  type Sqlite3Static,
+} from '@sqlite.org/sqlite-wasm';
 import { reported } from '../../shared/errors';
+import { execute } from './execute.worker';
 import { mendPoolHeaders } from './poolHeaders.worker';
 import type { Row, Statement } from './sql';
 
@@ -22,6 +27,11 @@ export type WorkerAnswer = { id: number; result: unknown } | { id: number; error
 /** Room in the pool for a database, its rollback journal and SQLite's temporary files. */
 const SPARE_FILES = 4;
 
+// The library reads its settings from this global. These file systems are unused, and slow to set up.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: { disable: { vfs: { kvvfs: true, opfs: true, 'opfs-wl': true } } },
+});
+
 const sqlite = loadSqlite();
 const databases = new Map<string, Database>();
 
@@ -38,7 +48,7 @@ async function openPool(): Promise<SAHPoolUtil> {
   return (await sqlite).installOpfsSAHPoolVfs(options);
 }
 
-function callsOn(pool: SAHPoolUtil): WorkerCalls {
+function callsOn(pool: SAHPoolUtil, library: Sqlite3Static): WorkerCalls {
   return {
     list: () => pool.getFileNames().map(path => path.slice(1)),
     async open(file) {
@@ -48,10 +58,10 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
         .catch(reported('making room for the database'));
       databases.set(file, new pool.OpfsSAHPoolDb(`/${file}`));
     },
-    run(file, { sql, params }) {
+    run(file, statement) {
       const db = databases.get(file);
       if (!db) throw new Error(`${file} is not open`);
-      return db.selectObjects(sql, params?.length ? params : undefined) as Row[];
+      return execute(library, db, statement);
     },
     close(file) {
       databases.get(file)?.close();
@@ -67,7 +77,7 @@ function callsOn(pool: SAHPoolUtil): WorkerCalls {
 async function answer({ id, call, args }: WorkerRequest): Promise<WorkerAnswer> {
   try {
     opening = opening?.catch(openPool) ?? openPool();
-    const calls = callsOn(await opening);
+    const calls = callsOn(await opening, await sqlite);
     return { id, result: await Reflect.apply(calls[call], calls, args) };
   } catch (error) {
     return { id, error: String(error) };
