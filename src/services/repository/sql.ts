@@ -42,6 +42,7 @@ export async function inTransaction<T>(db: Connection, work: () => Promise<T>): 
   }
 }
 
+/** A lone statement gets its BEGIN too, or it could join a transaction whose rollback had failed. */
 export function runAtomically(
   db: Connection,
   statements: readonly Statement[],

@@ -129,6 +129,17 @@ test('half a write whose rollback failed too is not committed by a later write',
   expect((await relaunch(phone)).records()).toEqual(records());
 });
 
+test('a write of one statement does not join a transaction that was left open', async () => {
+  const { phone, journal, records } = await launchOnPhone(CELLAR_WITH_ROUNDS);
+  phone.failStatement(2);
+  phone.failStatement(3);
+  await expect(journal.deleteItem('reserva')).rejects.toThrow('disk I/O error');
+  expect(phone.statements.at(-1).sql).toBe('ROLLBACK');
+
+  await Promise.allSettled([journal.stepQuantity('corona', 1)]);
+  expect((await relaunch(phone)).records()).toEqual(records());
+});
+
 test('a reminder sync that cannot store its rows leaves them for the next', async () => {
   const { phone, journal, state } = await launchOnPhone(CELLAR_WITH_ROUNDS);
   await journal.setReminderInterval(90);
