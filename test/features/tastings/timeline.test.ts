@@ -1,8 +1,14 @@
 /**
  * @jest-environment ./test/setup/zoneEnvironment.js
  */
-import { newestFirst, timelineRows } from '../../../src/features/tastings/timeline/timelineRows';
+import { sampleJournal } from '../../../dev/sample/collection';
+import {
+  newestFew,
+  newestFirst,
+  timelineRows,
+} from '../../../src/features/tastings/timeline/timelineRows';
 import { formatDay } from '../../../src/shared/domain/days';
+import { newestTastingFirst } from '../../../src/shared/domain/records/entries';
 import { byItem } from '../../support/maps';
 import { aTasting } from '../../support/records';
 import { inEachZone } from '../../support/zones';
@@ -25,6 +31,15 @@ inEachZone(() => {
     );
     expect(headings).toEqual([0, 3, 6]);
   });
+});
+
+test.each([1, 3, 16, 60])('the newest %i are the start of the whole order', count => {
+  for (const size of ['small', 'large']) {
+    const tastings = byItem(
+      sampleJournal(size, 5, Date.UTC(2026, 0)).tastings.sort(newestTastingFirst),
+    );
+    expect(newestFew(tastings, count)).toEqual(newestFirst(tastings).slice(0, count));
+  }
 });
 
 test('no two rows share an id', () => {

@@ -11,6 +11,7 @@ import { reported } from '../../../shared/errors';
 import { useStack } from '../../../shared/navigation';
 import { EDGE } from '../../../shared/theme/theme';
 import { AddButton } from '../../../shared/ui/AddButton';
+import { useDrawnOnce } from '../../../shared/ui/AfterFirstDraw';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState, Loading } from '../../../shared/ui/EmptyState';
 import { TabTitle } from '../../../shared/ui/headers';
@@ -22,10 +23,12 @@ import { ListLabel } from '../../../shared/ui/SectionLabel';
 import { useOpenTasting } from '../useOpenTasting';
 import { prepareSearch, searchTastings } from './tastingSearch';
 import { TimelineRow } from './TimelineRow';
-import { newestFirst, timelineRows, type TimelineEntry } from './timelineRows';
+import { newestFew, newestFirst, timelineRows, type TimelineEntry } from './timelineRows';
 
 /** Lets the list appear before its notes are prepared. */
 const TIME_TO_DRAW = 100;
+/** More tastings than a screen holds. The list opens with these, and sorts the rest after. */
+const FIRST_DRAWN = 16;
 
 const typeOf = (row: TimelineEntry): string => ('day' in row ? 'month' : 'tasting');
 
@@ -85,7 +88,12 @@ function Timeline(): ReactElement {
   const tastings = useSelectInView(state => state.tastings);
   const [query, setQuery] = useState('');
   const [timesAdded, setTimesAdded] = useState(0);
-  const all = useMemo(() => newestFirst(tastings), [tastings]);
+  const drawn = useDrawnOnce();
+  const all = useMemo(
+    () => (drawn ? newestFirst(tastings) : newestFew(tastings, FIRST_DRAWN)),
+    [drawn, tastings],
+  );
+  const total = [...tastings.values()].reduce((sum, ofItem) => sum + ofItem.length, 0);
   const words = useMemo(() => searchWords(query), [query]);
   const ready = useSearchReady(all, items) || words.length === 0;
   const found = useMemo(
@@ -100,7 +108,7 @@ function Timeline(): ReactElement {
     navigation.navigate('ChooseCigar');
   }, [navigation]);
 
-  if (all.length === 0) {
+  if (total === 0) {
     return (
       <>
         <TabTitle title="Timeline" />
@@ -116,7 +124,10 @@ function Timeline(): ReactElement {
   }
   return (
     <>
-      <TabTitle title="Timeline" subtitle={partOf(found.length, all.length, 'tasting')} />
+      <TabTitle
+        title="Timeline"
+        subtitle={partOf(drawn ? found.length : total, total, 'tasting')}
+      />
       <Row style={styles.search}>
         <SearchBox query={query} onChange={setQuery} />
       </Row>

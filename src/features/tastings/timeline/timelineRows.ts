@@ -18,6 +18,16 @@ export function newestFirst(tastings: ByItem<Tasting>): Tasting[] {
   return ([] as Tasting[]).concat(...sorted.map(([, inMonth]) => inMonth.sort(newestTastingFirst)));
 }
 
+/** The first `count` of `newestFirst`, without sorting the rest. */
+export function newestFew(tastings: ByItem<Tasting>, count: number): Tasting[] {
+  return [...tastings.values()]
+    .sort((a, b) => newestTastingFirst(a[0], b[0]))
+    .slice(0, count)
+    .flatMap(ofItem => ofItem.slice(0, count))
+    .sort(newestTastingFirst)
+    .slice(0, count);
+}
+
 /** Puts a heading over each month of sorted tastings, and tells where the headings are. */
 export function timelineRows(tastings: readonly Tasting[]): {
   rows: TimelineEntry[];
