@@ -39,7 +39,7 @@ export function differs<T extends object>(before: T, after: Partial<T>): boolean
 }
 
 type Derive<K, V> = (key: K) => V;
-type Plain = string | number | null;
+type Plain = string | number | null | undefined;
 
 function remembering<K, V>(
   known: { get(key: K): V | undefined; set(key: K, value: V): void },
@@ -61,8 +61,8 @@ export function oncePer<K extends object, V>(derive: Derive<K, V>): Derive<K, V>
 }
 
 /** Keeps every answer until the app closes, so it suits only values that many records share. */
-export function oncePerValue<V>(derive: Derive<Plain, V>): Derive<Plain, V> {
-  return remembering(new Map<Plain, V>(), derive);
+export function oncePerValue<K extends Plain, V>(derive: Derive<K, V>): Derive<K, V> {
+  return remembering(new Map<K, V>(), derive);
 }
 
 export function keysOf<T extends object>(record: T): (keyof T & string)[] {

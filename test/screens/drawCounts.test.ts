@@ -61,3 +61,13 @@ test('moving to the next field draws only that field again', async () => {
   await user.tap('Add item');
   expect(await textsDrawnBy(() => user.type({ Quantity: '2' }))).toBeLessThanOrEqual(2);
 });
+
+test.each([
+  ['a tasting', [OPEN_FAVORITE, 'Add tasting', 'Cocoa'], { Notes: 'Even' }, 8],
+  ['an item', ['Add item'], { Name: 'Toro' }, 15],
+])('saving %s draws neither its form nor a covered screen again', async (_, taps, typed, most) => {
+  await user.tap(...taps);
+  await user.type(typed);
+  expect(await textsDrawnBy(() => user.tap('Save'))).toBeLessThanOrEqual(most);
+  await user.see('Compare years');
+});

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { makeStyles, useTheme } from '../../shared/theme/theme';
 import { Card } from '../../shared/ui/Card';
 import { Text } from '../../shared/ui/Text';
@@ -35,43 +35,35 @@ export function TagBars({ tag, percents, years }: Props): ReactElement {
       <View accessible role="img" aria-label={`${tag}: ${values.join(', ')}`}>
         <Text variant="strong">{tag}</Text>
         <View style={styles.chart}>
-          <View>
-            {years.map(({ year }) => (
-              <Text key={year} variant="detail" ink="muted" style={styles.label}>
-                {year}
-              </Text>
-            ))}
-          </View>
+          <Text variant="detail" ink="muted" style={styles.labels}>
+            {years.map(({ year }) => year).join('\n')}
+          </Text>
           <View style={styles.bars}>
             <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
               {years.map(({ year }, index) => {
                 const y = `${line * (index + (1 - THICKNESS) / 2)}%`;
                 const bar = { y, height: `${line * THICKNESS}%`, rx: 3 };
                 return (
-                  <G key={year}>
+                  <Fragment key={year}>
                     <Rect {...bar} width="100%" fill={colors.background} />
                     <Rect {...bar} width={`${percents[index]}%`} fill={colorOf(index)} />
-                  </G>
+                  </Fragment>
                 );
               })}
             </Svg>
           </View>
-          <View style={styles.percents}>
-            {years.map(({ year }, index) => (
-              <Text key={year} variant="detailStrong" style={styles.label}>
-                {percents[index]}%
-              </Text>
-            ))}
-          </View>
+          <Text variant="detailStrong" style={[styles.labels, styles.percents]}>
+            {percents.map(percent => `${percent}%`).join('\n')}
+          </Text>
         </View>
       </View>
     </Card>
   );
 }
 
-const useStyles = makeStyles(({ textScale }) => ({
+const useStyles = makeStyles(({ textScale, type }) => ({
   chart: { flexDirection: 'row', gap: 8, marginTop: 4 },
-  label: { paddingVertical: 2, fontVariant: ['tabular-nums'] },
+  labels: { flexShrink: 0, lineHeight: type.body.lineHeight, fontVariant: ['tabular-nums'] },
   bars: { flex: 1 },
-  percents: { minWidth: 40 * textScale, alignItems: 'flex-end' },
+  percents: { minWidth: 40 * textScale, textAlign: 'right' },
 }));

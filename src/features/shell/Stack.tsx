@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import type { ScreenProps, StackParams } from '../../shared/navigation';
 import { navigationTheme } from '../../shared/theme/libraryThemes';
 import { useTheme } from '../../shared/theme/theme';
@@ -51,12 +51,10 @@ function Home(): ReactElement {
   );
 }
 
-function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
-  const { itemId } = route.params;
+const Detail = memo(({ itemId }: { itemId: string }): ReactElement => {
   const openTasting = useOpenTasting();
   return (
     <ItemDetail
-      key={itemId}
       itemId={itemId}
       Check={ItemCheck}
       Readings={ItemHumidity}
@@ -64,6 +62,10 @@ function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
       onAddTasting={() => openTasting({ itemId, tastingId: null })}
     />
   );
+});
+
+function ItemDetailScreen({ route: { params } }: ScreenProps<'ItemDetail'>): ReactElement {
+  return <Detail key={params.itemId} itemId={params.itemId} />;
 }
 
 function TastingFormScreen({ route }: ScreenProps<'TastingForm'>): ReactElement {

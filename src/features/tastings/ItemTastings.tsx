@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelect, useTastings } from '../../services/journal/context';
 import { idOf } from '../../shared/collections';
@@ -81,11 +81,17 @@ export const ItemTastings = memo(({ itemId, header, onScroll }: Props): ReactEle
     ),
     [header, loaded, itemId, tastings],
   );
+  const renderItem = useCallback(
+    ({ item }: { item: Tasting }) => (
+      <TastingCard tasting={item} productionYear={year} onOpen={open} />
+    ),
+    [year, open],
+  );
   return (
     <List
       data={tastings}
       keyExtractor={idOf}
-      renderItem={({ item }) => <TastingCard tasting={item} productionYear={year} onOpen={open} />}
+      renderItem={renderItem}
       ListHeaderComponent={top}
       onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
     />

@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useMemo,
-  useRef,
-  useSyncExternalStore,
-} from 'react';
+import { createContext, useContext, useMemo, useRef } from 'react';
 import { useStore } from 'zustand';
 import type { Day } from '../../shared/domain/days';
 import { readingsOf, type AnyReading } from '../../shared/domain/humidity/readings';
@@ -13,7 +6,7 @@ import type { Tasting } from '../../shared/domain/records/entries';
 import type { Item } from '../../shared/domain/records/item';
 import { entriesOf } from '../../shared/domain/records/records';
 import { isDue } from '../../shared/domain/reminders/due';
-import { InViewContext } from '../../shared/ui/inView';
+import { useStoreInView } from '../../shared/ui/inView';
 import type { Journal } from './journal';
 import type { JournalState } from './state';
 
@@ -29,23 +22,8 @@ export function useSelect<T>(selector: (state: JournalState) => T): T {
   return useStore(useJournal().store, selector);
 }
 
-/** Holds its value while the screen is covered, so that a save elsewhere costs this screen nothing. */
 export function useSelectInView<T>(selector: (state: JournalState) => T): T {
-  const { store } = useJournal();
-  const inView = useContext(InViewContext);
-  const shown = useRef<{ value: T }>(undefined);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = [store.subscribe(onChange), inView.subscribe(onChange)];
-      return () => stops.forEach(stop => stop());
-    },
-    [store, inView],
-  );
-  const value = useSyncExternalStore(subscribe, () =>
-    inView.getState() || !shown.current ? selector(store.getState()) : shown.current.value,
-  );
-  shown.current = { value };
-  return value;
+  return useStoreInView(useJournal().store, selector);
 }
 
 /** A deleted item stays as it last was, so that its screen is whole while it slides away. */

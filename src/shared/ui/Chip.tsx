@@ -21,8 +21,6 @@ interface Props extends Pick<TouchProps, 'role' | 'style'> {
 export function Chip({ label, selected, snug, style, ...props }: Props): ReactElement {
   const styles = useStyles();
   const { colors, textScale } = useTheme();
-  const restingInk = selected === undefined ? 'primary' : 'text';
-  const paddingHorizontal = (snug ? 4 : 8) + (selected ? 0 : (MARK * textScale + MARK_GAP) / 2);
   return (
     <Touch
       aria-label={label}
@@ -30,12 +28,24 @@ export function Chip({ label, selected, snug, style, ...props }: Props): ReactEl
       {...props}
       style={[styles.target, style]}
     >
-      <View style={[styles.chip, { paddingHorizontal }, selected && styles.selected]}>
-        {selected && <Icon name="check" size={MARK * textScale} color={colors.onPrimary} />}
-        <Text variant="detail" ink={selected ? 'onPrimary' : restingInk} numberOfLines={1}>
+      {selected ? (
+        <View style={[styles.chip, styles.selected, snug && styles.snugSelected]}>
+          <Icon name="check" size={MARK * textScale} color={colors.onPrimary} />
+          <Text variant="detail" ink="onPrimary" numberOfLines={1}>
+            {label}
+          </Text>
+        </View>
+      ) : (
+        // One view instead of two: a form opens with twenty.
+        <Text
+          variant="detail"
+          ink={selected === undefined ? 'primary' : 'text'}
+          numberOfLines={1}
+          style={[styles.chip, styles.resting, snug && styles.snugResting]}
+        >
           {label}
         </Text>
-      </View>
+      )}
     </Touch>
   );
 }
@@ -64,21 +74,34 @@ export function ChipStrip({ label, role, children }: StripProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const roomForMark = (textScale: number): number => (MARK * textScale + MARK_GAP) / 2;
+
+const useStyles = makeStyles(({ colors, textScale }) => ({
   target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', paddingVertical: 4 },
   chip: {
-    flexGrow: 1,
+    // It is 36 high, until its text needs more.
+    paddingVertical: Math.max(4, 17 - 9 * textScale),
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+  },
+  resting: {
+    paddingHorizontal: 8 + roomForMark(textScale),
+    overflow: 'hidden',
+    textAlign: 'center',
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  snugResting: { paddingHorizontal: 4 + roomForMark(textScale) },
+  selected: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: MARK_GAP,
-    paddingVertical: 4,
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
+    paddingHorizontal: 8,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  snugSelected: { paddingHorizontal: 4 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -EDGE },
   chips: { gap: 6, paddingHorizontal: EDGE },
 }));

@@ -1,5 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import Glyph, { GLYPHS } from './iconSet';
+import { StyleSheet, Text } from 'react-native';
+import { oncePerValue } from '../collections';
+import iconSet, { GLYPHS } from './iconSet';
 
 export type IconName = keyof typeof GLYPHS;
 
@@ -10,12 +12,16 @@ interface Props {
   color?: string;
 }
 
+const styleFor = oncePerValue((fontSize: number) =>
+  oncePerValue(
+    (color: string | undefined) =>
+      StyleSheet.create({ icon: { fontFamily: iconSet.getFontFamily(), fontSize, color } }).icon,
+  ),
+);
+
 /** Decoration only: a screen reader would read the glyph as a stray letter. */
-export const Icon = memo(({ name, size, color }: Props): ReactElement => {
-  const [first, ...others] = [name].flat();
-  return (
-    <Glyph name={first} size={size} color={color} aria-hidden>
-      {String.fromCodePoint(...others.map(other => GLYPHS[other]))}
-    </Glyph>
-  );
-});
+export const Icon = memo(({ name, size, color }: Props): ReactElement => (
+  <Text aria-hidden allowFontScaling={false} selectable={false} style={styleFor(size)(color)}>
+    {String.fromCodePoint(...[name].flat().map(each => GLYPHS[each]))}
+  </Text>
+));

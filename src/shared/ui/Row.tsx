@@ -12,7 +12,7 @@ interface Props extends ViewProps {
   baseline?: boolean;
 }
 
-const gapStyle = oncePerValue(gap => StyleSheet.create({ row: { columnGap: Number(gap) } }).row);
+const gapStyle = oncePerValue((columnGap: number) => StyleSheet.create({ row: { columnGap } }).row);
 
 export function Row({ gap = 8, spread, wrap, baseline, style, ...props }: Props): ReactElement {
   return (

@@ -9,6 +9,7 @@ import {
 } from '../../../shared/domain/records/drafts';
 import type { Item } from '../../../shared/domain/records/item';
 import { useTheme } from '../../../shared/theme/theme';
+import { AfterFirstDraw } from '../../../shared/ui/AfterFirstDraw';
 import { RemarkLine, type Remark } from '../../../shared/ui/form/FieldFrame';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
@@ -139,12 +140,15 @@ export const TypedFields = memo(
           {row(['country', 'productionYear'])}
           {source !== undefined && <RemarkLine text={`Filled in from ${source}`} />}
         </FormSection>
-        <FormSection title="Composition">{row(['wrapper', 'binder'])}</FormSection>
-        <FormSection title="Storage">
-          {row(narrow ? ['quantity', 'humidityPct'] : ['quantity', 'humidityPct', 'priceEach'])}
-          {narrow ? row(['priceEach', 'location']) : row(['location'], purchaseDate)}
-          {narrow && row([], purchaseDate)}
-        </FormSection>
+        {/* The keyboard covers these as the form opens. */}
+        <AfterFirstDraw>
+          <FormSection title="Composition">{row(['wrapper', 'binder'])}</FormSection>
+          <FormSection title="Storage">
+            {row(narrow ? ['quantity', 'humidityPct'] : ['quantity', 'humidityPct', 'priceEach'])}
+            {narrow ? row(['priceEach', 'location']) : row(['location'], purchaseDate)}
+            {narrow && row([], purchaseDate)}
+          </FormSection>
+        </AfterFirstDraw>
       </>
     );
   },

@@ -1,6 +1,5 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useJournal, useSelect } from '../../../services/journal/context';
 import { idOf } from '../../../shared/collections';
 import { isOnHand } from '../../../shared/domain/items/stages';
@@ -12,7 +11,7 @@ import { Button } from '../../../shared/ui/Button';
 import { EmptyState, Loading } from '../../../shared/ui/EmptyState';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { TabTitle } from '../../../shared/ui/headers';
-import { useInViewAnd } from '../../../shared/ui/inView';
+import { useInViewAnd, useStoreInView } from '../../../shared/ui/inView';
 import { Row } from '../../../shared/ui/Row';
 import { Screen } from '../../../shared/ui/Screen';
 import { SearchBox } from '../../../shared/ui/SearchBox';
@@ -40,7 +39,7 @@ export function InventoryScreen({ waysIn, logHumidity }: Props): ReactElement {
   const journal = useJournal();
   const { attempt } = useFeedback();
   const view = useInventoryView();
-  const { query, filter, savedId } = useStore(view);
+  const { query, filter, savedId } = useStoreInView(view, state => state);
   const sort = useSelect(state => state.flags.sort);
   const { total, found, rows, due } = useInventory(query, filter);
   const waiting = useSelect(state => sort === 'rating' && !state.historyLoaded);

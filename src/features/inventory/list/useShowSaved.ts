@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, type RefObject } from 'react';
-import { useStore } from 'zustand';
-import { useInViewAnd } from '../../../shared/ui/inView';
+import { useInViewAnd, useStoreInView } from '../../../shared/ui/inView';
 import { useInventoryView } from './inventoryView';
 
 /** Scrolls to the card of the item that was just saved, once the list is in view and has it. */
@@ -10,7 +9,7 @@ export function useShowSaved<T extends { id: string }>(
   rows: readonly T[],
 ): void {
   const view = useInventoryView();
-  const savedId = useStore(view, state => state.savedId);
+  const savedId = useStoreInView(view, state => state.savedId);
   const inView = useInViewAnd(savedId !== null);
 
   useEffect(() => {

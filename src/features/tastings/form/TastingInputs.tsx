@@ -5,6 +5,7 @@ import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
 import type { TastingInput } from '../../../shared/domain/records/drafts';
 import { TASTING_LABELS } from '../../../shared/domain/records/entries';
 import type { StackParams } from '../../../shared/navigation';
+import { AfterFirstDraw } from '../../../shared/ui/AfterFirstDraw';
 import { FormRow } from '../../../shared/ui/form/FormScroll';
 import { FormSection } from '../../../shared/ui/form/FormSection';
 import { NotesField } from '../../../shared/ui/form/NotesField';
@@ -54,6 +55,8 @@ export const TastingInputs = memo(({ control, identity }: Props): ReactElement =
         />
       </FormSection>
     </View>
-    <NotesField control={control} name="notes" />
+    <AfterFirstDraw>
+      <NotesField control={control} name="notes" />
+    </AfterFirstDraw>
   </>
 ));

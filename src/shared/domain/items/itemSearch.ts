@@ -4,7 +4,7 @@ import { hasAll, searchText, searchWords } from '../text/search';
 import { fieldsThatAre } from './itemFields';
 
 // Many items share a brand, factory or country, so each of these is folded once.
-const sharedText = oncePerValue(value => searchText(String(value)));
+const sharedText = oncePerValue(searchText);
 
 const SEARCHED = fieldsThatAre('searched');
 

@@ -3,7 +3,7 @@ import type { Item } from '../records/item';
 import { fold } from '../text/fold';
 
 /** Equal for locations that differ only in case or accents. */
-export const locationKey = oncePerValue(location => fold(String(location)));
+export const locationKey = oncePerValue(fold);
 
 /** The locations of these items by their key, each under the spelling that was entered first. */
 export function locationsOf(items: Iterable<Item>): Map<string, string> {

@@ -73,14 +73,20 @@ export function FieldFrame({
       <View style={styles.box}>
         {children}
         <View
+          aria-hidden={!namesInput}
           style={[
             styles.outline,
             focused && styles.focused,
             remark?.ink === 'error' && styles.wrong,
           ]}
-        />
-        <View aria-hidden={!namesInput} style={[styles.label, !raised && styles.resting]}>
-          <Text id={labelId} variant={raised ? 'small' : 'body'} ink="muted" numberOfLines={1}>
+        >
+          <Text
+            id={labelId}
+            variant={raised ? 'small' : 'body'}
+            ink="muted"
+            numberOfLines={1}
+            style={[styles.label, !raised && styles.resting]}
+          >
             {label}
           </Text>
         </View>
@@ -96,21 +102,15 @@ const useStyles = makeStyles(({ colors, crowded, textScale }) => ({
   outline: {
     ...StyleSheet.absoluteFill,
     pointerEvents: 'none',
+    // A thicker border takes this room, so the label stays in place.
+    padding: 1,
     borderRadius: RADIUS.field,
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  focused: { borderWidth: 2, borderColor: colors.primary },
-  wrong: { borderWidth: 2, borderColor: colors.error },
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.primary },
+  wrong: { padding: 0, borderWidth: 2, borderColor: colors.error },
   // It has a background, so that scrolled text passes behind it.
-  label: {
-    position: 'absolute',
-    top: 2,
-    left: INSET,
-    right: INSET,
-    paddingTop: 5,
-    pointerEvents: 'none',
-    backgroundColor: colors.surface,
-  },
+  label: { marginHorizontal: INSET - 2, paddingTop: 5, backgroundColor: colors.surface },
   resting: { paddingTop: 6 + 7.5 * textScale },
 }));

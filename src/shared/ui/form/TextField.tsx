@@ -49,7 +49,7 @@ export function TextField<Input extends FieldValues>({
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name });
   const input = useRef<TextInput>(null);
-  const [focused, setFocused] = useState(false);
+  const [focused, setFocused] = useState(!!props.autoFocus);
   const reveal = useReveal();
   const [labelId, remarkId] = [useId(), useId()];
   const selecting = replaceable?.(field.value) ? SELECT_ON_FOCUS : {};

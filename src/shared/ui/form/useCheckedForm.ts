@@ -41,12 +41,14 @@ export function useCheckedForm<Input extends FieldValues, Fields, Next = never>(
   useEffect(() => form.subscribe({ callback: () => undefined }), [form]);
   const taken = useRef(false);
 
-  const save = (next?: Next): Promise<void> =>
-    form.handleSubmit(async fields => {
-      if (taken.current) return;
-      taken.current = true;
-      taken.current = await onSave(fields as Fields, next);
-    })();
+  async function save(next?: Next): Promise<void> {
+    const checked = v.safeParse(schema(), form.getValues());
+    // Submitting redraws every field, which only errors need.
+    if (!checked.success) return form.handleSubmit(() => undefined)();
+    if (taken.current) return;
+    taken.current = true;
+    taken.current = await onSave(checked.output, next);
+  }
 
   return { form, save };
 }
