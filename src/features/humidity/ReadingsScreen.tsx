@@ -4,6 +4,7 @@ import { groupBy, idOf } from '../../shared/collections';
 import { dayOf } from '../../shared/domain/days';
 import { useLeaveWhen, type ScreenProps } from '../../shared/navigation';
 import { Divider } from '../../shared/ui/Card';
+import { CardSlice } from '../../shared/ui/CardSlice';
 import { Loading } from '../../shared/ui/EmptyState';
 import { TopBar } from '../../shared/ui/headers';
 import { List } from '../../shared/ui/List';
@@ -27,14 +28,16 @@ export function ReadingsScreen({ route }: ScreenProps<'Readings'>): ReactElement
           data={readings}
           keyExtractor={idOf}
           renderItem={({ item: reading }) => (
-            <ReadingRow
-              itemId={itemId}
-              reading={reading}
-              showTime={byDay.get(dayOf(reading.recordedAt))?.length !== 1}
-            />
+            <CardSlice first={reading === readings[0]} last={reading === readings.at(-1)}>
+              {reading !== readings[0] && <Divider />}
+              <ReadingRow
+                itemId={itemId}
+                reading={reading}
+                showTime={byDay.get(dayOf(reading.recordedAt))?.length !== 1}
+              />
+            </CardSlice>
           )}
           ListHeaderComponent={<ReadingsChart readings={readings} />}
-          ItemSeparatorComponent={Divider}
         />
       )}
     </Screen>

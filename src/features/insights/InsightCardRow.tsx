@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dotted, formatCount } from '../../shared/domain/text/format';
 import { useStack } from '../../shared/navigation';
-import { EDGE, makeStyles, RADIUS, TOUCH } from '../../shared/theme/theme';
+import { makeStyles, TOUCH } from '../../shared/theme/theme';
 import { Divider } from '../../shared/ui/Card';
+import { CardSlice } from '../../shared/ui/CardSlice';
 import { spoken } from '../../shared/ui/spoken';
 import { Text } from '../../shared/ui/Text';
 import { TextButton } from '../../shared/ui/TextButton';
@@ -45,10 +46,10 @@ interface Props {
 
 export function InsightCardRow({ row, onToggle }: Props): ReactElement {
   const styles = useStyles();
-  if (row.kind === 'bottom') return <View style={[styles.slice, styles.bottom]} />;
+  if (row.kind === 'bottom') return <CardSlice last />;
   if (row.kind === 'top') {
     return (
-      <View style={[styles.slice, styles.top]}>
+      <CardSlice first style={styles.top}>
         <Text variant="name" role="heading" aria-level={2}>
           {row.title}
         </Text>
@@ -56,13 +57,13 @@ export function InsightCardRow({ row, onToggle }: Props): ReactElement {
           {row.note}
         </Text>
         {row.subtitle !== undefined && <Text variant="detailStrong">{row.subtitle}</Text>}
-      </View>
+      </CardSlice>
     );
   }
   const more =
     row.kind === 'more' && (row.expanded ? 'Show fewer' : `Show all ${formatCount(row.count)}`);
   return (
-    <View style={styles.slice}>
+    <CardSlice>
       <Divider />
       {row.kind === 'match' && <MatchedItem {...row.match} />}
       {more && (
@@ -73,32 +74,12 @@ export function InsightCardRow({ row, onToggle }: Props): ReactElement {
           onPress={() => onToggle(row.cardId)}
         />
       )}
-    </View>
+    </CardSlice>
   );
 }
 
-const useStyles = makeStyles(({ colors, crowded }) => ({
-  slice: {
-    paddingHorizontal: EDGE,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  top: {
-    paddingTop: 16,
-    paddingBottom: 4,
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  bottom: {
-    height: RADIUS.card,
-    marginBottom: 12,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
-  },
+const useStyles = makeStyles(({ crowded }) => ({
+  top: { paddingTop: 16, paddingBottom: 4 },
   match: {
     minHeight: TOUCH,
     flexDirection: crowded ? 'column' : 'row',
