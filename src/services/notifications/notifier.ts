@@ -32,6 +32,7 @@ async function permissionIn(settings: NotificationSettings): Promise<Permission>
 /** Registers Notifee's event handlers, so call it once, as the entry file loads. */
 export function createNotifier(): Notifier {
   const openedQueue = createOpenedQueue();
+  let hasChannel = false;
 
   function report(notification: Notification | undefined): void {
     if (!notification?.id) return;
@@ -54,7 +55,10 @@ export function createNotifier(): Notifier {
     currentPermission: async () => permissionIn(await notifee.getNotificationSettings()),
 
     async schedule(itemId, fireAt, { notificationId, title, body }) {
-      await Promise.all([notifee.createChannel(CHANNEL), notifee.deleteChannel(SILENT_CHANNEL)]);
+      if (!hasChannel) {
+        await Promise.all([notifee.createChannel(CHANNEL), notifee.deleteChannel(SILENT_CHANNEL)]);
+        hasChannel = true;
+      }
       return notifee.createTriggerNotification(
         {
           id: notificationId,
