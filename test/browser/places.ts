@@ -42,6 +42,15 @@ const damage = ({ page }) => sql(page, "UPDATE item SET stage = 'Unheard of'");
 
 const damageTasting = ({ page }) => sql(page, 'UPDATE tasting SET rating = 9');
 const newerFormat = ({ page }) => sql(page, 'PRAGMA user_version = 99');
+/** The next list to open fails as it is measured. */
+const breakNextList = ({ page }) =>
+  page.evaluate(() => {
+    const { observe } = ResizeObserver.prototype;
+    ResizeObserver.prototype.observe = () => {
+      ResizeObserver.prototype.observe = observe;
+      throw new Error('A fault in a list');
+    };
+  });
 const pickBadBackup = ({ user }) => user.pickBackup('{');
 
 const BOX = /^Reserva/;
@@ -105,6 +114,7 @@ export const PLACES = {
     way: ['Timeline', /2026/, 'Cancel', 'Settings', damageTasting, 'Save a backup'],
   },
   'a journal from a newer release': { way: [newerFormat, restart] },
+  'a crash': { way: [breakNextList, BOX] },
   'a damaged journal': { way: [damage, restart] },
   'Start over': { way: [damage, restart, 'Start over'] },
   "Rescue's report": { way: [damage, restart, 'Rescue'] },

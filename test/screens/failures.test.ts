@@ -1,4 +1,5 @@
 import { backupOf } from '../../dev/sample/backup';
+import * as planning from '../../src/features/spreadsheets/plan/planImport';
 import * as timeline from '../../src/features/tastings/timeline/timelineRows';
 import { writeBackup } from '../../src/services/backup/writeBackup';
 import * as rules from '../../src/shared/domain/items/itemChanges';
@@ -55,6 +56,18 @@ test('a crash while drawing gets a Try again screen', async () => {
   expect(await user.saveBackup()).toContain('Reserva 52');
   await user.tap('Try again');
   await user.seeList(CARDS, ['Reserva 52']);
+  log.mockClear();
+});
+
+test('a bug in planning an import gets that screen too, and not an endless spinner', async () => {
+  const user = userOn(await standIns());
+  await user.start();
+  const log = jest.mocked(console.error).mockImplementation(() => undefined);
+  jest.spyOn(planning, 'planImport').mockRejectedValueOnce(new Error('A fault in the plan'));
+  await user.pickFile('Import a spreadsheet', 'list.csv', 'Name\nCorona');
+  await user.see('Something went wrong', 'A fault in the plan');
+  await user.tap('Try again');
+  await user.see('Your humidor is empty');
   log.mockClear();
 });
 

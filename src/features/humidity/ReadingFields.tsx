@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useSelect } from '../../services/journal/context';
 import { ITEM_FIELDS } from '../../shared/domain/items/itemFields';
 import type { Item } from '../../shared/domain/records/item';
@@ -8,7 +8,7 @@ import { Button } from '../../shared/ui/Button';
 import { useFeedback } from '../../shared/ui/feedback/feedback';
 import { FormRow } from '../../shared/ui/form/FormScroll';
 import { humidityRemark } from '../../shared/ui/form/humidityRemark';
-import { TextField } from '../../shared/ui/form/TextField';
+import { TextField, type Focusable } from '../../shared/ui/form/TextField';
 import { useCheckedForm } from '../../shared/ui/form/useCheckedForm';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
 import { readingForm } from './readingForm';
@@ -28,6 +28,7 @@ interface Props {
 export function ReadingFields({ items, note, above, onSave, onClose }: Props): ReactElement {
   const { attempt, haptic } = useFeedback();
   const due = useSelect(state => items.filter(item => isDue(item, state, state.now)).length);
+  const field = useRef<Focusable>(null);
   const [check, setCheck] = useState(true);
   const { form, save } = useCheckedForm({
     start: { pct: '' },
@@ -41,9 +42,10 @@ export function ReadingFields({ items, note, above, onSave, onClose }: Props): R
   });
   return (
     <>
-      {above?.(() => form.setFocus('pct'))}
+      {above?.(() => field.current?.focus())}
       <FormRow>
         <TextField
+          ref={field}
           control={form.control}
           name="pct"
           label={ITEM_FIELDS.humidityPct.label}

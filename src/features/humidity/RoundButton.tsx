@@ -6,10 +6,9 @@ import { itemsInRound } from '../../shared/domain/humidity/readings';
 import { locationKey, locationsOf } from '../../shared/domain/items/locations';
 import { lastEnteredFirst, type Round } from '../../shared/domain/records/entries';
 import { countOf } from '../../shared/domain/text/format';
-import { Chip } from '../../shared/ui/Chip';
+import { ChipChoice } from '../../shared/ui/ChipChoice';
 import { Sheet } from '../../shared/ui/feedback/Sheet';
 import { useInViewAnd } from '../../shared/ui/inView';
-import { Row } from '../../shared/ui/Row';
 import { TextButton } from '../../shared/ui/TextButton';
 import { ReadingFields } from './ReadingFields';
 
@@ -39,20 +38,16 @@ function RoundFields({ onClose }: { onClose: () => void }): ReactElement {
     : '';
   const chips = (focusField: () => void): ReactNode =>
     locations.size > 0 && (
-      <Row wrap gap={6} role="radiogroup" aria-label="Location">
-        {[...[...locations.values()].sort(), null].map(each => (
-          <Chip
-            key={each}
-            role="radio"
-            label={each ?? 'Everywhere'}
-            selected={each === location}
-            onPress={() => {
-              setLocation(each);
-              focusField();
-            }}
-          />
-        ))}
-      </Row>
+      <ChipChoice
+        label="Location"
+        options={[...[...locations.values()].sort(), null]}
+        value={location}
+        labelOf={each => each ?? 'Everywhere'}
+        onChoose={chosen => {
+          setLocation(chosen);
+          focusField();
+        }}
+      />
     );
 
   return (

@@ -70,7 +70,6 @@ export const TypedFields = memo(
     const supplied: Partial<Record<LineField, { from: string }>> = useSuppliedOrigin(form, supply);
     const source = (supplied.factory ?? supplied.country)?.from;
 
-    // The form's own setFocus waits for a timer, and a quick next letter would land in the old field.
     const fields = useRef<Partial<Record<LineField, Focusable | null>>>({}).current;
 
     function moveOn(from: LineField): void {

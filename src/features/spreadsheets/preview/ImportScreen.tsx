@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useJournal } from '../../../services/journal/context';
 import type { Additions } from '../../../services/journal/dataCommands';
 import type { SheetTable } from '../../../shared/domain/sheetTable';
-import { reported } from '../../../shared/errors';
 import type { ScreenProps } from '../../../shared/navigation';
 import { Button } from '../../../shared/ui/Button';
 import { Loading } from '../../../shared/ui/EmptyState';
@@ -41,7 +40,11 @@ function usePlan(request: Request): { plan: ImportPlan; answers: Request } | und
       .then(state => planImport(request.table, request, state, journal.today()))
       .then(
         plan => wanted && setPlanned({ plan, answers: request }),
-        reported('planning an import'),
+        // Only a bug fails here. Thrown while drawing, it gets the screen that a crash does.
+        (error: unknown) =>
+          setPlanned(() => {
+            throw error;
+          }),
       );
     return () => {
       wanted = false;
@@ -86,7 +89,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
       </View>
       {tables.length > 1 && (
         <ChipQuestion
-          question="Sheet"
+          label="Sheet"
           options={tables}
           value={request.table}
           labelOf={table => table.name}

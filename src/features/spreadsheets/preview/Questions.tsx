@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../../services/journal/context';
 import { formatDay } from '../../../shared/domain/days';
 import { Card } from '../../../shared/ui/Card';
-import { Chip } from '../../../shared/ui/Chip';
-import { Row } from '../../../shared/ui/Row';
+import { ChipChoice, type ChipChoiceProps } from '../../../shared/ui/ChipChoice';
 import { Text } from '../../../shared/ui/Text';
 import { dayIn, type DateOrder } from '../cells/dates';
 import { RATING_SCALES } from '../cells/numbers';
@@ -13,35 +12,11 @@ import type { ImportChoices } from '../plan/readRows';
 
 const ORDERS: DateOrder[] = ['monthFirst', 'dayFirst'];
 
-interface ChoicesProps<T> {
-  question: string;
-  options: readonly T[];
-  value: T | undefined;
-  labelOf: (option: T) => string;
-  onChoose: (option: T) => void;
-}
-
-export function ChipQuestion<T>({
-  question,
-  options,
-  value,
-  labelOf,
-  onChoose,
-}: ChoicesProps<T>): ReactElement {
+export function ChipQuestion<T>(props: ChipChoiceProps<T>): ReactElement {
   return (
     <Card style={styles.card}>
-      <Text variant="strong">{question}</Text>
-      <Row wrap gap={6} role="radiogroup" aria-label={question}>
-        {options.map(option => (
-          <Chip
-            key={labelOf(option)}
-            role="radio"
-            label={labelOf(option)}
-            selected={option === value}
-            onPress={() => onChoose(option)}
-          />
-        ))}
-      </Row>
+      <Text variant="strong">{props.label}</Text>
+      <ChipChoice {...props} />
     </Card>
   );
 }
@@ -65,7 +40,7 @@ export function Questions({
     <>
       {unsettledDate !== undefined && (
         <ChipQuestion
-          question={`Is ${unsettledDate} in ${ORDERS.map(order => readAs(order, 'MMMM')).join(' or ')}?`}
+          label={`Is ${unsettledDate} in ${ORDERS.map(order => readAs(order, 'MMMM')).join(' or ')}?`}
           options={ORDERS}
           value={choices.dateOrder}
           labelOf={order => readAs(order, 'MMM D')}
@@ -74,7 +49,7 @@ export function Questions({
       )}
       {scale !== undefined && (
         <ChipQuestion
-          question="The ratings are"
+          label="The ratings are"
           options={RATING_SCALES}
           value={choices.scale ?? scale}
           labelOf={option => `Out of ${option}`}

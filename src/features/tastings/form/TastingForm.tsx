@@ -16,6 +16,7 @@ import { useFeedback } from '../../../shared/ui/feedback/feedback';
 import { RemarkLine } from '../../../shared/ui/form/FieldFrame';
 import { FormScreen } from '../../../shared/ui/form/FormScreen';
 import { LeaveGuard } from '../../../shared/ui/form/LeaveGuard';
+import type { Focusable } from '../../../shared/ui/form/TextField';
 import { useCheckedForm } from '../../../shared/ui/form/useCheckedForm';
 import { useDraft } from '../../../shared/ui/form/useDraft';
 import { TopBar } from '../../../shared/ui/headers';
@@ -49,6 +50,7 @@ function OpenForm({ params, item, onOffer }: Props & { item: Item | undefined })
     edited ? !findTasting(state, edited.itemId, edited.id) : !!item && !state.items.has(item.id),
   );
   const saved = useRef(false);
+  const notes = useRef<Focusable>(null);
   const onHand = edited ? 0 : (item?.quantity ?? 0);
 
   async function add(fields: TastingFields, { id: itemId }: Item): Promise<Stage[]> {
@@ -106,7 +108,7 @@ function OpenForm({ params, item, onOffer }: Props & { item: Item | undefined })
           label="Add notes"
           kind="other"
           icon="pencil-outline"
-          onPress={() => form.setFocus('notes')}
+          onPress={() => notes.current?.focus()}
         />
         <Button label="Save" grow onPress={save} />
       </Row>
@@ -143,7 +145,7 @@ function OpenForm({ params, item, onOffer }: Props & { item: Item | undefined })
           onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
         />
       )}
-      <TastingInputs control={form.control} identity={params} />
+      <TastingInputs control={form.control} identity={params} notesRef={notes} />
       <LeaveGuard
         control={form.control}
         unchanged={unchanged}

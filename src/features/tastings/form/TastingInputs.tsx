@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { ITEM_FIELDS } from '../../../shared/domain/items/itemFields';
@@ -11,7 +11,7 @@ import { FormSection } from '../../../shared/ui/form/FormSection';
 import { NotesField } from '../../../shared/ui/form/NotesField';
 import { StrengthField } from '../../../shared/ui/form/StrengthField';
 import { TagPicker } from '../../../shared/ui/form/TagPicker';
-import { NAME_KEYBOARD, TextField } from '../../../shared/ui/form/TextField';
+import { NAME_KEYBOARD, TextField, type Focusable } from '../../../shared/ui/form/TextField';
 import type { FormControl } from '../../../shared/ui/form/useCheckedForm';
 import { Row } from '../../../shared/ui/Row';
 import { SectionLabel } from '../../../shared/ui/SectionLabel';
@@ -21,9 +21,10 @@ import { LastTime } from './LastTime';
 interface Props {
   control: FormControl<TastingInput>;
   identity: StackParams['TastingForm'];
+  notesRef: Ref<Focusable>;
 }
 
-export const TastingInputs = memo(({ control, identity }: Props): ReactElement => (
+export const TastingInputs = memo(({ control, identity, notesRef }: Props): ReactElement => (
   <>
     {identity.itemId === null && (
       <FormRow>
@@ -56,7 +57,7 @@ export const TastingInputs = memo(({ control, identity }: Props): ReactElement =
       </FormSection>
     </View>
     <AfterFirstDraw>
-      <NotesField control={control} name="notes" />
+      <NotesField ref={notesRef} control={control} name="notes" />
     </AfterFirstDraw>
   </>
 ));

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { Row } from '../Row';
+import { ChipChoice } from '../ChipChoice';
 import { Text } from '../Text';
 import { useFeedbackState } from './feedback';
 import { Sheet } from './Sheet';
@@ -13,31 +12,23 @@ function QuestionSheet(): ReactElement | null {
   const question = useFeedbackState(state => state.questions.at(0));
   if (!question) return null;
   const { title, message, choices, asChips, answer } = question;
-  const controls = choices.map(
-    ({ label, value, icon, kind = value === undefined ? 'quiet' : 'main' }) =>
-      asChips ? (
-        <Chip
-          key={label}
-          role="radio"
-          label={label}
-          selected={kind === 'main'}
-          onPress={() => answer(value)}
-        />
-      ) : (
-        <Button key={label} label={label} icon={icon} kind={kind} onPress={() => answer(value)} />
-      ),
-  );
   return (
     <Sheet key={title + message} title={title} onClose={() => answer()}>
       <Text ink="muted" style={styles.message}>
         {message}
       </Text>
       {asChips ? (
-        <Row wrap gap={6} role="radiogroup" aria-label={message}>
-          {controls}
-        </Row>
+        <ChipChoice
+          label={message}
+          options={choices}
+          value={choices.find(({ kind }) => kind === 'main')}
+          labelOf={({ label }) => label}
+          onChoose={({ value }) => answer(value)}
+        />
       ) : (
-        controls
+        choices.map(({ label, value, icon, kind = value === undefined ? 'quiet' : 'main' }) => (
+          <Button key={label} label={label} icon={icon} kind={kind} onPress={() => answer(value)} />
+        ))
       )}
     </Sheet>
   );

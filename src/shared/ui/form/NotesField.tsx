@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { MAX_NOTES } from '../../domain/records/limits';
 import { cleanText, codePoints } from '../../domain/text/clean';
@@ -6,7 +6,7 @@ import { formatCount } from '../../domain/text/format';
 import { useTheme } from '../../theme/theme';
 import { fieldHeight, type Remark } from './FieldFrame';
 import { FormRow, useFormRoom } from './FormScroll';
-import { TextField } from './TextField';
+import { TextField, type Focusable } from './TextField';
 import type { FormControl } from './useCheckedForm';
 
 const COUNT_FROM = 0.9 * MAX_NOTES;
@@ -21,6 +21,7 @@ function notesCount(notes: string): Remark | undefined {
 interface Props<Input extends FieldValues> {
   control: FormControl<Input>;
   name: FieldPathByValue<Input, string>;
+  ref?: Ref<Focusable>;
 }
 
 export function NotesField<Input extends FieldValues>(props: Props<Input>): ReactElement {

@@ -11,9 +11,10 @@ import * as v from 'valibot';
 
 /** Fields read and write what is typed, and need not know what it becomes. */
 export type FormControl<Input extends FieldValues> = Control<Input, unknown, unknown>;
+/** `setFocus` waits for a timer, and a quick next letter would be lost. Use a field's ref instead. */
 export type Form<Input extends FieldValues> = Omit<
   UseFormReturn<Input, unknown, unknown>,
-  'formState'
+  'formState' | 'setFocus'
 >;
 
 interface Options<Input, Fields, Next> {
