@@ -1,8 +1,10 @@
 import { FAVORITE, sampleJournal } from '../../dev/sample/collection';
+import * as timeline from '../../src/features/tastings/timeline/timelineRows';
 import * as textModule from '../../src/shared/ui/Text';
 import { CARDS, fits, JOURNAL, NOW } from '../scenarios/user';
 import { standIns } from './devices';
 import { userOn } from './host';
+import { viewsShown } from './look';
 
 // Speed is guarded by counts. Nearly everything that draws has a Text in it, so those are counted.
 const drawText = jest.spyOn(textModule, 'Text');
@@ -44,6 +46,21 @@ test.each([
   const drawn = await textsDrawnBy(() => user.type(after));
   expect(drawn).toBeGreaterThan(0);
   expect(drawn).toBeLessThanOrEqual(most);
+});
+
+test.each([
+  ['the item form', ['Add item'], 206],
+  ['the tasting form', [OPEN_FAVORITE, 'Add tasting'], 135],
+  ['Compare years', [OPEN_FAVORITE, 'Compare years'], 527],
+])('%s is made of few views', async (_, taps, most) => {
+  await user.tap(...taps);
+  expect(viewsShown().length).toBeLessThanOrEqual(most);
+});
+
+test('Timeline draws its newest tastings before it has sorted the rest', async () => {
+  const rowsFor = jest.spyOn(timeline, 'timelineRows');
+  await user.tap('Timeline');
+  expect(rowsFor.mock.calls.map(([tastings]) => tastings.length)).toEqual([16, 5000]);
 });
 
 test('the stepper draws neither the tastings nor a covered screen again', async () => {

@@ -16,8 +16,10 @@ function within(node) {
   return [node, ...children.sort((a, b) => topOf(a) - topOf(b)).flatMap(within)];
 }
 
+export const viewsShown = () => [screen.toJSON()].flat().flatMap(within);
+
 export function lookAtScreen() {
-  const shown = [screen.toJSON()].flat().flatMap(within);
+  const shown = viewsShown();
   const ofType = (type: string) => shown.filter(node => node.type === type);
   return {
     texts: ofType('Text').map(textOf),

@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelect, useSelectInView } from '../../../services/journal/context';
 import { idOf, type ById } from '../../../shared/collections';
@@ -102,9 +109,11 @@ function Timeline(): ReactElement {
   );
 
   const addTasting = useCallback(() => {
-    // So that the new tasting is in sight when the form comes back.
-    setQuery('');
-    setTimesAdded(times => times + 1);
+    // So that the new tasting is in sight when the form comes back. The next screen need not wait.
+    startTransition(() => {
+      setQuery('');
+      setTimesAdded(times => times + 1);
+    });
     navigation.navigate('ChooseCigar');
   }, [navigation]);
 
