@@ -218,7 +218,9 @@ async function faults({ page, tap, type, see, stop, ...hands }: Guide): Promise<
   await page.reload();
   await see('Update Slowleaf to go on');
   await stop('newer');
-  await page.addInitScript('navigator.locks.request = async () => { throw new Error() }');
+  await page.addInitScript(
+    'navigator.locks.request = async () => { throw new Error("Storage is blocked") }',
+  );
   await page.reload();
   await see("Couldn't open your journal");
   await stop('unavailable');

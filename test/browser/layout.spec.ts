@@ -22,11 +22,26 @@ for (const [width, textScale] of [
       await user.start(extremeJournal(NOW));
       const card = hands.control(/^Doble Corona/);
       await expect(card.getByText(/^999 in /)).toBeInViewport(WHOLE);
-      for (const words of ['Dominican Republic · 2015', '79.5% high']) {
+      for (const words of ['Dominican Republic · 2015', '79.5% high', / ago$/]) {
         const text = card.getByText(words, { exact: true });
         await expect(text).toBeInViewport(WHOLE);
         expect(await text.evaluate(own => own.scrollWidth - own.clientWidth)).toBe(0);
       }
+    });
+
+    test('the longest label fits its button', async ({ user, hands }) => {
+      await user.start({ items: [anItem()] });
+      await user.tap('Sort');
+      const overflow = await hands.text('Rating').evaluate(label => {
+        label.textContent = 'Delete for all 5,000 items';
+        return label.scrollWidth - label.clientWidth;
+      });
+      expect(overflow).toBe(0);
+    });
+
+    test("Inventory's header leaves a small phone room for the list", async ({ user, hands }) => {
+      await user.start({ items: [anItem()] });
+      expect((await hands.control(/^Reserva/).boundingBox()).y).toBeLessThan(0.45 * SMALL.height);
     });
 
     test('choosing tags moves none of them', async ({ user, page }) => {

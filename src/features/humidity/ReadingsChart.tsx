@@ -54,9 +54,9 @@ export const ReadingsChart = memo(
                 strokeLinecap="round"
               />
             </Svg>
-            <Row wrap spread>
+            <Row wrap>
               {[from, to].map((day, index) => (
-                <Text key={index} variant="small" ink="muted">
+                <Text key={index} variant="small" ink="muted" style={index > 0 && styles.end}>
                   {formatDay(day, format)}
                 </Text>
               ))}
@@ -71,4 +71,8 @@ export const ReadingsChart = memo(
   },
 );
 
-const styles = StyleSheet.create({ chart: { gap: 8 }, edge: { position: 'absolute', left: 0 } });
+const styles = StyleSheet.create({
+  chart: { gap: 8 },
+  edge: { position: 'absolute', left: 0 },
+  end: { marginLeft: 'auto' },
+});

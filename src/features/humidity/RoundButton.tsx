@@ -6,6 +6,7 @@ import { itemsInRound } from '../../shared/domain/humidity/readings';
 import { locationKey, locationsOf } from '../../shared/domain/items/locations';
 import { lastEnteredFirst, type Round } from '../../shared/domain/records/entries';
 import { countOf } from '../../shared/domain/text/format';
+import { BarText } from '../../shared/ui/BarText';
 import { ChipChoice } from '../../shared/ui/ChipChoice';
 import { Sheet } from '../../shared/ui/feedback/Sheet';
 import { useInViewAnd } from '../../shared/ui/inView';
@@ -70,7 +71,13 @@ export function RoundButton(): ReactElement | null {
   if ([...items.values()].every(item => item.stage === 'Finished')) return null;
   return (
     <>
-      <TextButton label="Log humidity" icon="water-plus-outline" onPress={() => setLogging(true)} />
+      <BarText>
+        <TextButton
+          label="Log humidity"
+          icon="water-plus-outline"
+          onPress={() => setLogging(true)}
+        />
+      </BarText>
       {showsSheet && (
         <Sheet title="Log humidity" onClose={close}>
           <RoundFields onClose={close} />

@@ -40,6 +40,12 @@ export function createTheme(dark: boolean, textScale: number, width: number): Th
   };
 }
 
+/** The theme, with its text enlarged no further than `largest`. */
+export function withTextUpTo(theme: Theme, largest: number): Theme {
+  if (theme.textScale <= largest) return theme;
+  return { ...createTheme(theme.dark, largest, theme.width), largestText: largest };
+}
+
 export const ThemeContext = createContext(createTheme(false, 1, COLUMN));
 
 export function useTheme(): Theme {

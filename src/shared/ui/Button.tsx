@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { Button as PaperButton } from 'react-native-paper';
-import { EDGE, makeStyles, RADIUS, useTheme } from '../theme/theme';
+import { EDGE, makeStyles, RADIUS, useTheme, withTextUpTo, type Theme } from '../theme/theme';
 import type { IconName } from './Icon';
 import { usePress } from './taps/usePress';
 
 const MODES = { main: 'contained', danger: 'contained', other: 'outlined', quiet: 'text' } as const;
+/** The screen width that the longest label needs at the usual text size. */
+const WIDTH_FOR_LABEL = 236;
+
+/** A label has one line, so it grows no further than fits. */
+const forLabel = (theme: Theme): Theme => withTextUpTo(theme, theme.width / WIDTH_FOR_LABEL);
+
 export type ButtonKind = keyof typeof MODES;
 
 interface Props {
@@ -26,7 +32,7 @@ export function Button({
   disabled,
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors, largestText } = useTheme();
+  const theme = useTheme();
   return (
     <PaperButton
       mode={MODES[kind]}
@@ -34,9 +40,8 @@ export function Button({
       disabled={disabled}
       onPress={usePress(onPress)}
       accessibilityLabel={label}
-      buttonColor={kind === 'danger' ? colors.error : undefined}
-      // The label has one line, and past this it would be cut.
-      maxFontSizeMultiplier={largestText ?? 2}
+      buttonColor={kind === 'danger' ? theme.colors.error : undefined}
+      maxFontSizeMultiplier={forLabel(theme).largestText}
       style={[styles.button, grow && styles.grow]}
       contentStyle={styles.content}
       labelStyle={[styles.label, !icon && styles.alone]}
@@ -46,10 +51,10 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(({ type, crowded }) => ({
+const useStyles = makeStyles(theme => ({
   button: { borderRadius: RADIUS.pill },
   grow: { flexGrow: 1 },
   content: { minHeight: 48 },
-  label: type.strong,
-  alone: { marginHorizontal: crowded ? 8 : EDGE },
+  label: forLabel(theme).type.strong,
+  alone: { marginHorizontal: theme.crowded ? 8 : EDGE },
 }));

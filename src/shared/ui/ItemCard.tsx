@@ -45,7 +45,7 @@ function Origin({ item }: { item: ItemFields }): ReactElement | null {
 interface Props {
   item: NewItem;
   due?: boolean;
-  /** These two come with history, after the card is drawn, so they take only room that is spare. */
+  /** These two come with history, after the card is drawn, so their room is kept for them. */
   rating?: number | null;
   readingAge?: string | null;
   showPurchase: boolean;
@@ -65,11 +65,11 @@ export const ItemCard = memo(
     onOpen,
   }: Props): ReactElement => {
     const styles = useStyles();
-    const { narrow } = useTheme();
+    const { narrow, crowded } = useTheme();
     const maker = dotted(brandAndLine(item), item.vitola);
     const bought = showPurchase && item.purchaseDate !== null && formatDay(item.purchaseDate);
     const stars = rating !== null && <Rating text={formatAverage(rating)} />;
-    const tight = narrow || due || bought;
+    const tight = narrow || due || !!bought || maker === '';
     const label = spoken(
       ...[
         item.name,
@@ -108,19 +108,27 @@ export const ItemCard = memo(
           )}
           <Origin item={item} />
         </View>
-        <Row wrap style={styles.foot}>
-          <Text variant="detail" ink="muted" numberOfLines={1} style={styles.stock}>
-            <Text variant="detailStrong">{item.quantity}</Text>
-            {item.location ? ` in ${item.location}` : ' on hand'}
-          </Text>
-          {item.humidityPct !== null && <Humidity pct={item.humidityPct} />}
-          <Row style={styles.spare}>
-            {readingAge !== null && (
-              <Text variant="detail" ink="muted" numberOfLines={1} style={styles.age}>
-                · {tight ? readingAge.replace(/months/, 'mo').replace(/years/, 'yr') : readingAge}
-              </Text>
+        <Row wrap gap={2} style={styles.foot}>
+          <Row gap={6} wrap={crowded} style={styles.storage}>
+            <Text variant="detail" ink="muted" numberOfLines={1}>
+              <Text variant="detailStrong">{item.quantity}</Text>
+              {item.location ? ` in ${item.location}` : ' on hand'}
+            </Text>
+            {item.humidityPct !== null && (
+              <>
+                <Humidity pct={item.humidityPct} />
+                <Text
+                  variant="detail"
+                  ink="muted"
+                  numberOfLines={1}
+                  style={[styles.age, tight && styles.shortAge]}
+                >
+                  {readingAge &&
+                    `· ${tight ? readingAge.replace(/months/, 'mo').replace(/years/, 'yr') : readingAge}`}
+                </Text>
+              </>
             )}
-            {maker === '' && stars}
+            {maker === '' && <View style={styles.rating}>{stars}</View>}
           </Row>
           {bought && (
             <Text variant="detail" ink="muted">
@@ -149,12 +157,8 @@ const useStyles = makeStyles(({ colors, crowded, textScale }) => ({
   name: { maxWidth: '100%' },
   origin: { marginTop: 6 },
   foot: { paddingTop: 8, borderTopWidth: 1, borderColor: colors.divider },
-  stock: { maxWidth: crowded ? '100%' : 120 * textScale },
-  spare: {
-    flexGrow: 1,
-    flexBasis: crowded ? 72 * textScale : 0,
-    minWidth: 0,
-    justifyContent: 'flex-end',
-  },
-  age: { flexGrow: 1, marginLeft: -4 },
+  storage: { flexGrow: 1 },
+  age: { flexShrink: 0, width: 104 * textScale, marginLeft: -2 },
+  shortAge: { width: 76 * textScale },
+  rating: { width: 38 * textScale, marginLeft: 'auto', alignItems: 'flex-end' },
 }));

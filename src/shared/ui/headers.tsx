@@ -20,10 +20,12 @@ export function TabTitle({ title, subtitle, children }: TitleProps): ReactElemen
   return (
     <Row wrap spread style={styles.tabTitle}>
       <View style={styles.tabWords}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        {subtitle !== undefined && <LiveText text={subtitle} />}
+        <BarText>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {subtitle !== undefined && <LiveText text={subtitle} />}
+        </BarText>
       </View>
       {children}
     </Row>

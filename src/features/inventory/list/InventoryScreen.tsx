@@ -7,6 +7,7 @@ import type { Item } from '../../../shared/domain/records/item';
 import { countOf, dotted, partOf } from '../../../shared/domain/text/format';
 import { EDGE } from '../../../shared/theme/theme';
 import { AddButton } from '../../../shared/ui/AddButton';
+import { BarText } from '../../../shared/ui/BarText';
 import { Button } from '../../../shared/ui/Button';
 import { EmptyState, Loading } from '../../../shared/ui/EmptyState';
 import { useFeedback } from '../../../shared/ui/feedback/feedback';
@@ -80,19 +81,21 @@ export function InventoryScreen({ waysIn, logHumidity }: Props): ReactElement {
           <SearchBox query={query} onChange={typed => view.setState({ query: typed })} />
           <SortButton />
         </Row>
-        <FilterChips
-          found={found}
-          anyDue={due.size > 0}
-          filter={filter}
-          onChoose={chosen => view.setState({ filter: chosen })}
-        />
-        {filter === 'Due' && shown.length > 0 && (
-          <TextButton
-            label="Mark all checked"
-            icon="check-all"
-            onPress={() => attempt(journal.markChecked(shown.map(idOf), { undoable: true }))}
+        <BarText>
+          <FilterChips
+            found={found}
+            anyDue={due.size > 0}
+            filter={filter}
+            onChoose={chosen => view.setState({ filter: chosen })}
           />
-        )}
+          {filter === 'Due' && shown.length > 0 && (
+            <TextButton
+              label="Mark all checked"
+              icon="check-all"
+              onPress={() => attempt(journal.markChecked(shown.map(idOf), { undoable: true }))}
+            />
+          )}
+        </BarText>
       </View>
       {shown.length > 0 ? (
         <>

@@ -56,12 +56,14 @@ export function LastTime({
             <Text variant="detail" ink="muted">
               {day}
             </Text>
-            {rating !== null && <Rating text={String(rating)} />}
-            <Icon
-              name={open ? 'chevron-up' : 'chevron-down'}
-              size={16 * textScale}
-              color={colors.muted}
-            />
+            <Row gap={4}>
+              {rating !== null && <Rating text={String(rating)} />}
+              <Icon
+                name={open ? 'chevron-up' : 'chevron-down'}
+                size={16 * textScale}
+                color={colors.muted}
+              />
+            </Row>
           </Row>
           {flavorTags.length > 0 && (
             <Text variant="detail" numberOfLines={open ? undefined : 1}>
