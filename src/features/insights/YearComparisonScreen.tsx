@@ -71,6 +71,7 @@ function Chart({ itemId }: { itemId: string }): ReactElement {
       ref={list}
       // The chart takes no focus, so a keyboard needs the list itself in order to scroll.
       tabIndex={0}
+      tallRows
       data={rows}
       keyExtractor={idOf}
       getItemType={row => row.kind}

@@ -1,9 +1,10 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSelect, useTastings } from '../../services/journal/context';
 import { idOf } from '../../shared/collections';
 import type { Tasting } from '../../shared/domain/records/entries';
 import { countTags, rankTags } from '../../shared/domain/records/flavors';
+import { NO_RECORDS } from '../../shared/domain/records/records';
 import { averageRating } from '../../shared/domain/tastings/ratings';
 import { dotted, formatAverage, formatCount } from '../../shared/domain/text/format';
 import { useStack } from '../../shared/navigation';
@@ -69,6 +70,8 @@ interface Props {
 export const ItemTastings = memo(({ itemId, header, onScroll }: Props): ReactElement => {
   const open = useOpenTasting();
   const tastings = useTastings(itemId);
+  // The cards start low on the screen, so it opens, and a form returns to it, without waiting for them.
+  const cards = useDeferredValue(tastings, NO_RECORDS.tastings);
   const loaded = useSelect(state => state.historyLoaded);
   const year = useSelect(state => state.items.get(itemId)?.productionYear ?? null);
   const top = useMemo(
@@ -89,7 +92,7 @@ export const ItemTastings = memo(({ itemId, header, onScroll }: Props): ReactEle
   );
   return (
     <List
-      data={tastings}
+      data={cards}
       keyExtractor={idOf}
       renderItem={renderItem}
       ListHeaderComponent={top}

@@ -15,14 +15,16 @@ interface Props<T> extends FlashListProps<T> {
   ref?: Ref<FlashListRef<T>>;
   /** Leaves room at the end, so that the last row scrolls clear of the + button. */
   underAddButton?: boolean;
+  /** Two of them fill the screen. */
+  tallRows?: boolean;
 }
 
 /** Draws only the rows in view. Rows are reused for other records, so they hold no state. */
-export function List<T>({ underAddButton, ...props }: Props<T>): ReactElement {
+export function List<T>({ underAddButton, tallRows, ...props }: Props<T>): ReactElement {
   return (
     <FlashList
       drawDistance={DRAWN_AHEAD}
-      overrideProps={FIRST_ROWS}
+      overrideProps={tallRows ? undefined : FIRST_ROWS}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={underAddButton ? styles.longContent : styles.content}
