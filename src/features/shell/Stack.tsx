@@ -51,6 +51,7 @@ function Home(): ReactElement {
   );
 }
 
+/** A form that returns to the detail gives it new params, which need not redraw it. */
 const Detail = memo(({ itemId }: { itemId: string }): ReactElement => {
   const openTasting = useOpenTasting();
   return (

@@ -117,12 +117,17 @@ describe('on a full disk', () => {
   });
 });
 
+async function afterFailedRollback() {
+  const app = await launchOnPhone(CELLAR_WITH_ROUNDS);
+  app.phone.failStatement(5);
+  app.phone.failStatement(6);
+  await expect(app.journal.deleteItem('reserva')).rejects.toThrow('disk I/O error');
+  expect(app.phone.statements.at(-1).sql).toBe('ROLLBACK');
+  return app;
+}
+
 test('half a write whose rollback failed too is not committed by a later write', async () => {
-  const { phone, journal, records } = await launchOnPhone(CELLAR_WITH_ROUNDS);
-  phone.failStatement(5);
-  phone.failStatement(6);
-  await expect(journal.deleteItem('reserva')).rejects.toThrow('disk I/O error');
-  expect(phone.statements.at(-1).sql).toBe('ROLLBACK');
+  const { phone, journal, records } = await afterFailedRollback();
 
   await Promise.allSettled([journal.logHumidity('corona', 61), journal.logHumidity('corona', 62)]);
   expect(records().items.get('corona').humidityPct).toBe(62);
@@ -130,11 +135,7 @@ test('half a write whose rollback failed too is not committed by a later write',
 });
 
 test('a write of one statement does not join a transaction that was left open', async () => {
-  const { phone, journal, records } = await launchOnPhone(CELLAR_WITH_ROUNDS);
-  phone.failStatement(2);
-  phone.failStatement(3);
-  await expect(journal.deleteItem('reserva')).rejects.toThrow('disk I/O error');
-  expect(phone.statements.at(-1).sql).toBe('ROLLBACK');
+  const { phone, journal, records } = await afterFailedRollback();
 
   await Promise.allSettled([journal.stepQuantity('corona', 1)]);
   expect((await relaunch(phone)).records()).toEqual(records());
