@@ -1,3 +1,4 @@
+import React from 'react';
 import { FAVORITE, sampleJournal } from '../../dev/sample/collection';
 import * as timeline from '../../src/features/tastings/timeline/timelineRows';
 import * as textModule from '../../src/shared/ui/Text';
@@ -55,6 +56,25 @@ test.each([
 ])('%s is made of few views', async (_, taps, most) => {
   await user.tap(...taps);
   expect(viewsShown().length).toBeLessThanOrEqual(most);
+});
+
+describe('held at its first draw', () => {
+  let deferring;
+  beforeEach(() => {
+    deferring = jest.spyOn(React, 'useDeferredValue').mockImplementation((_, first) => first);
+  });
+  afterEach(() => deferring.mockRestore());
+
+  test.each([
+    ['the item form', ['Add item'], 'Production year', 'Wrapper'],
+    ['the detail', [OPEN_FAVORITE], 'Compare years', JOURNAL],
+    ['the tasting form', [OPEN_FAVORITE, 'Add tasting'], 'Citrus', 'Notes'],
+    ['Timeline', ['Timeline'], '5,000 tastings', /^16 (of|tastings)/],
+  ])('%s shows its top, and leaves the rest for later', async (_, taps, shown, notShown) => {
+    await user.tap(...taps);
+    await user.see(shown);
+    await user.seeNo(notShown);
+  });
 });
 
 test('Timeline draws its newest tastings before it has sorted the rest', async () => {

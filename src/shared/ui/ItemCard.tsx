@@ -42,6 +42,22 @@ function Origin({ item }: { item: ItemFields }): ReactElement | null {
   );
 }
 
+/** Keeps its width while there is no age to show. */
+function ReadingAge({ age, short }: { age: string | null; short: boolean }): ReactElement {
+  const styles = useStyles();
+  const words = short ? age?.replace(/months/, 'mo').replace(/years/, 'yr') : age;
+  return (
+    <Text
+      variant="detail"
+      ink="muted"
+      numberOfLines={1}
+      style={[styles.age, short && styles.shortAge]}
+    >
+      {words && `· ${words}`}
+    </Text>
+  );
+}
+
 interface Props {
   item: NewItem;
   due?: boolean;
@@ -117,15 +133,7 @@ export const ItemCard = memo(
             {item.humidityPct !== null && (
               <>
                 <Humidity pct={item.humidityPct} />
-                <Text
-                  variant="detail"
-                  ink="muted"
-                  numberOfLines={1}
-                  style={[styles.age, tight && styles.shortAge]}
-                >
-                  {readingAge &&
-                    `· ${tight ? readingAge.replace(/months/, 'mo').replace(/years/, 'yr') : readingAge}`}
-                </Text>
+                <ReadingAge age={readingAge} short={tight} />
               </>
             )}
             {maker === '' && <View style={styles.rating}>{stars}</View>}

@@ -12,7 +12,8 @@ import { idOf, type ById } from '../../../shared/collections';
 import { formatDay } from '../../../shared/domain/days';
 import type { Tasting } from '../../../shared/domain/records/entries';
 import type { Item } from '../../../shared/domain/records/item';
-import { partOf } from '../../../shared/domain/text/format';
+import { allEntries } from '../../../shared/domain/records/records';
+import { countOf, partOf } from '../../../shared/domain/text/format';
 import { searchWords, type SearchWord } from '../../../shared/domain/text/search';
 import { reported } from '../../../shared/errors';
 import { useStack } from '../../../shared/navigation';
@@ -100,7 +101,6 @@ function Timeline(): ReactElement {
     () => (drawn ? newestFirst(tastings) : newestFew(tastings, FIRST_DRAWN)),
     [drawn, tastings],
   );
-  const total = [...tastings.values()].reduce((sum, ofItem) => sum + ofItem.length, 0);
   const words = useMemo(() => searchWords(query), [query]);
   const ready = useSearchReady(all, items) || words.length === 0;
   const found = useMemo(
@@ -117,7 +117,11 @@ function Timeline(): ReactElement {
     navigation.navigate('ChooseCigar');
   }, [navigation]);
 
-  if (total === 0) {
+  const count = drawn
+    ? partOf(found.length, all.length, 'tasting')
+    : countOf(allEntries(tastings).length, 'tasting');
+
+  if (all.length === 0) {
     return (
       <>
         <TabTitle title="Timeline" />
@@ -133,10 +137,7 @@ function Timeline(): ReactElement {
   }
   return (
     <>
-      <TabTitle
-        title="Timeline"
-        subtitle={partOf(drawn ? found.length : total, total, 'tasting')}
-      />
+      <TabTitle title="Timeline" subtitle={count} />
       <Row style={styles.search}>
         <SearchBox query={query} onChange={setQuery} />
       </Row>
