@@ -58,7 +58,7 @@ test.each([
   expect(viewsShown().length).toBeLessThanOrEqual(most);
 });
 
-describe('held at its first draw', () => {
+describe('while React has no time for draws of low priority', () => {
   let deferring;
   beforeEach(() => {
     deferring = jest.spyOn(React, 'useDeferredValue').mockImplementation((_, first) => first);
@@ -70,10 +70,20 @@ describe('held at its first draw', () => {
     ['the detail', [OPEN_FAVORITE], 'Compare years', JOURNAL],
     ['the tasting form', [OPEN_FAVORITE, 'Add tasting'], 'Citrus', 'Notes'],
     ['Timeline', ['Timeline'], '5,000 tastings', /^16 (of|tastings)/],
-  ])('%s shows its top, and leaves the rest for later', async (_, taps, shown, notShown) => {
+  ])('%s leaves its lower part out of the first frame', async (_, taps, shown, notShown) => {
+    const nextFrame = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
     await user.tap(...taps);
+    nextFrame.mockRestore();
     await user.see(shown);
     await user.seeNo(notShown);
+  });
+
+  test.each([
+    ['the item form', ['Add item'], 'Wrapper'],
+    ['the tasting form', [OPEN_FAVORITE, 'Add tasting'], 'Notes'],
+  ])('%s has all of its fields a frame later', async (_, taps, field) => {
+    await user.tap(...taps);
+    await user.see(field);
   });
 });
 

@@ -1,8 +1,16 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
-/** False for a component's first draw. The next follows at once, but does not hold that one up. */
+/**
+ * False for a component's first frame. Not `useDeferredValue`: steady typing puts that draw off
+ * again and again, and Next would then find no field to go to.
+ */
 export function useDrawnOnce(): boolean {
-  return useDeferredValue(true, false);
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setDrawn(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return drawn;
 }
 
 /** For what starts out of sight, so that the screen opens without waiting for it. */
